@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, sizes, spacing } from '../theme';
+import { ScreenScrollView } from './ScreenScrollView';
+
+/**
+ * The scaffold of every screen: safe areas, a scrolling body and a footer above the keyboard. Other
+ * props, such as `onRefresh`, `scrollEnabled` and `ref`, go to the `ScreenScrollView`.
+ *
+ * @param {object} props
+ * @param {import('react').ReactNode} [props.header] Stays above the body.
+ * @param {import('react').ReactNode} [props.hero] Dark artwork that starts under the status bar and
+ *   scrolls with the body. It adds its own top inset.
+ * @param {import('react').ReactNode} [props.footer] A `ScreenFooter`.
+ * @param {boolean} [props.isScrollable] False for a child that scrolls and pads itself, such as a
+ *   `QueryList`.
+ */
+export function Screen({ header, hero, footer, isScrollable = true, children, ...scrollViewProps }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the footer's inset for it can go under the keyboard.
+      keyboardVerticalOffset={footer ? Math.min(0, spacing.m - insets.bottom) : 0}
+      style={[styles.screen, !hero && { paddingTop: insets.top + spacing.s }]}
+    >
+      {hero && isFocused && <StatusBar style="light" />}
+      {header && <View style={styles.header}>{header}</View>}
+      {isScrollable ? (
+        <ScreenScrollView hero={hero} hasFooter={Boolean(footer)} {...scrollViewProps}>
+          {children}
+        </ScreenScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { gap: spacing.s, paddingHorizontal: sizes.screenPadding, paddingBottom: spacing.xs },
+  body: { flex: 1 },
+}));

@@ -1,0 +1,26 @@
+import { Text as NativeText } from 'react-native';
+
+import { textStyles, useTheme } from '../theme';
+
+// Large styles scale less, as the system's own titles do, so that a word still fits on a line.
+const MAX_FONT_SCALES = { amount: 1.2, display: 1.4, title: 1.6 };
+
+/**
+ * Text in one of the theme's styles.
+ *
+ * @param {object} props
+ * @param {keyof typeof textStyles} [props.variant]
+ * @param {string} [props.color] The name of a colour token.
+ * @param {'left'|'center'|'right'} [props.align]
+ */
+export function Text({ variant = 'body', color = 'text', align, style, ...textProps }) {
+  const { colors } = useTheme();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

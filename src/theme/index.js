@@ -1,0 +1,5 @@
+export { createThemedStyles } from './createThemedStyles';
+export { getTileShape, radius, sizes, spacing } from './layout';
+export { fontAssets, textStyles } from './typography';
+export { useNavigationColors } from './useNavigationColors';
+export { useTheme } from './useTheme';

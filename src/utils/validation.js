@@ -1,0 +1,13 @@
+import * as z from 'zod/mini';
+
+const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com';
+
+/** Parses to the trimmed, lower-case form that the server stores. */
+export const emailSchema = z.pipe(
+  z.string().check(z.trim(), z.toLowerCase(), z.maxLength(254, 'That email is too long')),
+  z.email(INVALID_EMAIL_MESSAGE),
+);
+
+export const nameSchema = z
+  .string()
+  .check(z.trim(), z.minLength(1, 'Enter a name'), z.maxLength(100, 'Use 100 characters or fewer'));
