@@ -446,6 +446,20 @@ paths:
               schema: { $ref: '#/components/schemas/SessionList' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /schedule-days:
+    get:
+      operationId: listScheduleDays
+      tags: [schedule]
+      summary: List the days of the next year that have a session still to start, soonest first
+      security: [{ userToken: [], businessId: [] }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ScheduleDayList' }
+        default: { $ref: '#/components/responses/Failure' }
+
   /sessions/{id}:
     get:
       operationId: getSession
@@ -883,7 +897,8 @@ paths:
       summary: Add a voucher to the wallet by its code
       description: >-
         Here and in Checkout, `invalid_voucher` has `details.reason`: `unknown` (also another
-        business's code), `expired`, `not_yet_valid`, `spent` or `owned_by_other_user`.
+        business's code), `expired`, `not_yet_valid`, `spent`, `owned_by_other_user` or,
+        when its categories exclude the purchase or the purchase is a voucher, `not_applicable`.
       security: [{ userToken: [], businessId: [] }]
       requestBody:
         required: true
@@ -1827,7 +1842,7 @@ components:
         memberTier: { type: string, maxLength: 60 }
     Home:
       type: object
-      required: [upcomingBookings, waitlistEntries, chargeRequests, unsignedWaivers, categories]
+      required: [upcomingBookings, waitlistEntries, chargeRequests, unsignedWaivers]
       properties:
         upcomingBookings:
           type: array
@@ -1845,10 +1860,6 @@ components:
           type: array
           description: Unsigned waivers that upcoming bookings require.
           items: { $ref: '#/components/schemas/WaiverStatus' }
-        categories:
-          type: array
-          description: The categories that have upcoming sessions.
-          items: { $ref: '#/components/schemas/Category' }
 
     # Schedule
 
@@ -1930,6 +1941,17 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Session' } }
         nextCursor: { type: string }
+    ScheduleDay:
+      type: object
+      required: [date, categories]
+      properties:
+        date: { type: string, format: date }
+        categories: { type: array, items: { $ref: '#/components/schemas/Category' } }
+    ScheduleDayList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ScheduleDay' } }
     Capacity: { type: integer, minimum: 1, maximum: 100000000 }
     PartySize: { type: integer, minimum: 1, maximum: 50 }
     CancelCutoffHours: { type: integer, minimum: 0, maximum: 8760 }
