@@ -14,7 +14,11 @@ export function Avatar({ name, tone = 'neutral', size = 44, style }) {
   return (
     <View
       aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor: colors[background] }, style]}
+      style={[
+        styles.avatar,
+        { width: size, height: size, backgroundColor: colors[background] },
+        style,
+      ]}
     >
       {initials ? (
         <Text

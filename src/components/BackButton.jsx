@@ -7,6 +7,11 @@ export function BackButton({ onPress, style }) {
   const navigation = useNavigation();
 
   return (
-    <IconButton icon="arrow-left" label="Back" onPress={onPress ?? (() => navigation.goBack())} style={style} />
+    <IconButton
+      icon="arrow-left"
+      label="Back"
+      onPress={onPress ?? (() => navigation.goBack())}
+      style={style}
+    />
   );
 }

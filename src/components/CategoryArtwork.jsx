@@ -15,7 +15,12 @@ export function CategoryArtwork({ category }) {
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Gradient colors={gradientColors} />
       {/* The view box is taller than any parent, so only the parent's width sets the scale. */}
-      <Svg width="100%" height="100%" viewBox="10 -370 400 1000" preserveAspectRatio="xMaxYMid slice">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="10 -370 400 1000"
+        preserveAspectRatio="xMaxYMid slice"
+      >
         <Shapes />
       </Svg>
     </View>

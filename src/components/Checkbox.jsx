@@ -32,6 +32,11 @@ export function Checkbox({ label, value, onChange, error, isDisabled = false }) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.minTouchTarget },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.minTouchTarget,
+  },
   label: { flex: 1 },
 });

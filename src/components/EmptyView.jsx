@@ -12,7 +12,15 @@ import { Text } from './Text';
  * @param {object} props
  * @param {string} [props.icon] Shown on a tile in the colours of `tone`, instead of the artwork.
  */
-export function EmptyView({ icon, tone = 'accent', title, message, actionLabel, onAction, isActionLoading }) {
+export function EmptyView({
+  icon,
+  tone = 'accent',
+  title,
+  message,
+  actionLabel,
+  onAction,
+  isActionLoading,
+}) {
   return (
     <View style={styles.view}>
       {icon ? <IconTile icon={icon} tone={tone} size={88} /> : <TileCluster />}
@@ -25,7 +33,12 @@ export function EmptyView({ icon, tone = 'accent', title, message, actionLabel, 
         </Text>
       </View>
       {Boolean(actionLabel) && (
-        <Button label={actionLabel} onPress={() => onAction()} isLoading={isActionLoading} style={styles.action} />
+        <Button
+          label={actionLabel}
+          onPress={() => onAction()}
+          isLoading={isActionLoading}
+          style={styles.action}
+        />
       )}
     </View>
   );

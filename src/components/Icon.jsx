@@ -7,6 +7,12 @@ export function Icon({ name, size = 22, color = 'link', style }) {
   const { colors } = useTheme();
 
   return (
-    <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
   );
 }

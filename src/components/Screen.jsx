@@ -18,7 +18,14 @@ import { ScreenScrollView } from './ScreenScrollView';
  * @param {boolean} [props.isScrollable] False for a child that scrolls and pads itself, such as a
  *   `QueryList`.
  */
-export function Screen({ header, hero, footer, isScrollable = true, children, ...scrollViewProps }) {
+export function Screen({
+  header,
+  hero,
+  footer,
+  isScrollable = true,
+  children,
+  ...scrollViewProps
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();

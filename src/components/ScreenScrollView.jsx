@@ -12,7 +12,13 @@ import { sizes, spacing } from '../theme';
  * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
  * @param {boolean} [props.hasFooter] True when a footer already covers the bottom inset.
  */
-export function ScreenScrollView({ hero, onRefresh, hasFooter = false, children, ...scrollViewProps }) {
+export function ScreenScrollView({
+  hero,
+  onRefresh,
+  hasFooter = false,
+  children,
+  ...scrollViewProps
+}) {
   const { contentInset } = useBottomInsets();
   const refreshControlProps = useRefreshControlProps(onRefresh);
 

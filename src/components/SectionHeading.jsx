@@ -15,7 +15,13 @@ const TITLE_COLORS = { overline: 'onAccentContainer', title: 'text' };
 export function SectionHeading({ title, variant = 'overline', trailing, style }) {
   return (
     <View style={[styles.heading, !trailing && styles.spaced, style]}>
-      <Text role="heading" aria-level={2} variant={variant} color={TITLE_COLORS[variant]} style={styles.title}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={variant}
+        color={TITLE_COLORS[variant]}
+        style={styles.title}
+      >
         {title}
       </Text>
       {trailing}

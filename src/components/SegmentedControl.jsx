@@ -28,7 +28,11 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             style={[styles.segment, option.isDisabled && styles.disabledSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <Text variant="captionStrong" color={isSelected ? 'link' : 'textSecondary'} align="center">
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'link' : 'textSecondary'}
+                align="center"
+              >
                 {option.label}
               </Text>
             </View>
@@ -40,7 +44,11 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.tile, backgroundColor: colors.surfaceVariant },
+  track: {
+    flexDirection: 'row',
+    borderRadius: radius.tile,
+    backgroundColor: colors.surfaceVariant,
+  },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.minTouchTarget, padding: spacing.xxs },
   disabledSegment: { opacity: 0.4 },
   thumb: {

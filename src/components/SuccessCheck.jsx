@@ -16,7 +16,10 @@ export function SuccessCheck({ size = 136 }) {
   }, [scale]);
 
   return (
-    <Animated.View aria-hidden style={[styles.container, { width: size, height: size }, scaleStyle]}>
+    <Animated.View
+      aria-hidden
+      style={[styles.container, { width: size, height: size }, scaleStyle]}
+    >
       <View style={styles.outerCircle} />
       <View style={styles.innerCircle}>
         <Icon name="check-bold" size={size * 0.36} color="onSuccessContainer" />

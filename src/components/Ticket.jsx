@@ -19,7 +19,14 @@ export function Ticket({ header, children, style }) {
         <View style={styles.line}>
           {/* iOS draws a dashed border only when all four sides have one. */}
           <Svg width="100%" height={2}>
-            <Line x2="100%" y1={1} y2={1} stroke={colors.border} strokeWidth={2} strokeDasharray="6 4" />
+            <Line
+              x2="100%"
+              y1={1}
+              y2={1}
+              stroke={colors.border}
+              strokeWidth={2}
+              strokeDasharray="6 4"
+            />
           </Svg>
         </View>
         <View style={styles.notch} />

@@ -6,7 +6,13 @@ export function TotalRow({ label, value }) {
   const styles = useStyles();
 
   return (
-    <AmountRow label={label} value={value} variant="headline" color="onAccentContainer" style={styles.total} />
+    <AmountRow
+      label={label}
+      value={value}
+      variant="headline"
+      color="onAccentContainer"
+      style={styles.total}
+    />
   );
 }
 

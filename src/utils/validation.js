@@ -10,4 +10,4 @@ export const emailSchema = z.pipe(
 
 export const nameSchema = z
   .string()
-  .check(z.trim(), z.minLength(1, 'Enter a name'), z.maxLength(100, 'Use 100 characters or fewer'));
+  .check(z.trim(), z.minLength(1, 'Enter a name'), z.maxLength(120, 'Use 120 characters or fewer'));

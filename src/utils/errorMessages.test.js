@@ -1,0 +1,30 @@
+import { readFileSync } from 'node:fs';
+
+import { describeError } from './errorMessages';
+
+function readApiErrorCodes() {
+  const definition = readFileSync('server/api/openapi.yaml', 'utf8');
+  const [, enumBlock] = definition.match(/ErrorCode:\s+type: string\s+enum:\n((?: +- .*\n)+)/);
+  return Array.from(enumBlock.matchAll(/- (\w+)/g), (match) => match[1]);
+}
+
+describe('describeError', () => {
+  const specificCodes = readApiErrorCodes().filter((code) => code !== 'internal_error');
+
+  it.each([...specificCodes, 'network_error', 'timeout'])('has specific text for %s', (code) => {
+    expect(describeError({ code }).title).not.toBe('Something went wrong');
+  });
+
+  it('shows the provider’s reason for a declined card', () => {
+    const error = { code: 'card_declined', details: { reason: 'insufficient_funds' } };
+
+    expect(describeError(error).title).toBe('Card declined: insufficient funds');
+  });
+
+  it('hides the technical message of an unknown error', () => {
+    expect(describeError(new TypeError('booking is undefined'))).toEqual({
+      title: 'Something went wrong',
+      message: 'Try again in a moment.',
+    });
+  });
+});
