@@ -1,0 +1,28 @@
+// The gateway and card-validator spell some brands differently, so those have two keys.
+const BRAND_NAMES = {
+  visa: 'Visa',
+  mastercard: 'Mastercard',
+  amex: 'Amex',
+  'american-express': 'Amex',
+  diners: 'Diners Club',
+  'diners-club': 'Diners Club',
+  discover: 'Discover',
+  jcb: 'JCB',
+  maestro: 'Maestro',
+  unionpay: 'UnionPay',
+};
+
+export function getCardBrandName(brand) {
+  return BRAND_NAMES[brand] ?? 'Card';
+}
+
+/** "Visa ···· 4242" */
+export function formatCardLabel({ brand, last4 }) {
+  return `${getCardBrandName(brand)} ···· ${last4}`;
+}
+
+/** "Expires 08/29" or "Expired 08/25" */
+export function formatCardExpiry({ expMonth, expYear, isExpired }) {
+  const date = `${String(expMonth).padStart(2, '0')}/${String(expYear).slice(-2)}`;
+  return `${isExpired ? 'Expired' : 'Expires'} ${date}`;
+}
