@@ -4,7 +4,7 @@ const globals = require('globals');
 
 /** The directories of src/, highest layer first. None imports from a layer above its own. */
 const LAYERS = [
-  ['navigation'],
+  ['navigation', 'providers'],
   ['screens'],
   ['components'],
   ['hooks'],

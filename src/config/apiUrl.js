@@ -1,0 +1,8 @@
+/** Returns the API's address, which Expo writes into the bundle at build time. */
+export function getApiUrl() {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) {
+    throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+  }
+  return apiUrl.replace(/\/$/, '');
+}

@@ -1,0 +1,13 @@
+import { useNavigationRequests } from './useNavigationRequests';
+import { useActiveBusinessSync } from '../hooks/useActiveBusinessSync';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { usePushMessages } from '../hooks/usePushMessages';
+
+/** Runs the subscriptions that last as long as the user is signed in. It renders nothing. */
+export function SignedInListeners({ navigationRef }) {
+  useActiveBusinessSync();
+  useLiveUpdates();
+  usePushMessages();
+  useNavigationRequests(navigationRef);
+  return null;
+}

@@ -1,0 +1,2 @@
+/** @type {import('./screenGroups').ScreenGroups} */
+export const scheduleScreens = {};
