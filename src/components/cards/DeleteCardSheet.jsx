@@ -1,0 +1,21 @@
+import { useDeleteSavedCard } from '../../hooks/useCards';
+import { formatCardLabel } from '../../utils/cards';
+import { ConfirmationSheet } from '../ConfirmationSheet';
+
+export function DeleteCardSheet({ card, onClose }) {
+  const deletion = useDeleteSavedCard();
+
+  return (
+    <ConfirmationSheet
+      isOpen
+      onClose={onClose}
+      title={`Delete ${formatCardLabel(card)}?`}
+      message="You can add it again when you pay. Refunds still go back to it."
+      confirmLabel="Delete card"
+      cancelLabel="Keep it"
+      onConfirm={() => deletion.mutate(card.id, { onSuccess: onClose })}
+      isLoading={deletion.isPending}
+      error={deletion.error}
+    />
+  );
+}
