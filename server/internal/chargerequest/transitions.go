@@ -13,16 +13,21 @@ import (
 	"passfold/server/internal/order"
 )
 
-// GetOrCreateOrder returns the one order through which a locked request is paid.
-func GetOrCreateOrder(tx *gorm.DB, scope business.Scope, request ChargeRequest, now time.Time) (order.Order, error) {
-	if request.OrderID != nil {
-		return order.Get(tx, scope, *request.OrderID)
+// EnsureOrder returns the request with its OrderID set, and creates that order on the first call.
+func EnsureOrder(tx *gorm.DB, scope business.Scope, requestID uuid.UUID, now time.Time) (ChargeRequest, error) {
+	request, err := Lock(tx, scope, requestID)
+	if err != nil || request.OrderID != nil {
+		return request, err
+	}
+	if err := request.CheckPending(now); err != nil {
+		return ChargeRequest{}, err
 	}
 	created, err := order.CreateForChargeRequest(tx, scope, request.ID, request.Reason, request.Amount, now)
 	if err != nil {
-		return order.Order{}, err
+		return ChargeRequest{}, err
 	}
-	return created, tx.Model(&ChargeRequest{}).Where("id = ?", request.ID).Update("order_id", created.ID).Error
+	request.OrderID = &created.ID
+	return request, tx.Select("order_id").Updates(&request).Error
 }
 
 // MarkApproved records that the order of a locked, pending request has been paid.

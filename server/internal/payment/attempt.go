@@ -86,6 +86,11 @@ func UpdateAttempt(tx *gorm.DB, attempt Attempt) error {
 	return tx.Select("status", "challenge_url", "decline_reason").Updates(&attempt).Error
 }
 
+// FailAttempt ends an attempt whose intent will never be confirmed.
+func FailAttempt(db *gorm.DB, attemptID uuid.UUID) error {
+	return UpdateAttempt(db, Attempt{ID: attemptID, Status: AttemptFailed})
+}
+
 // IsProcessing reports whether the result of a charge for the order is still unknown.
 func IsProcessing(db *gorm.DB, orderID uuid.UUID) (bool, error) {
 	return database.Exists(db.Model(&Attempt{}).Where("order_id = ? AND status = ?", orderID, AttemptProcessing))
