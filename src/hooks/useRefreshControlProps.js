@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useTheme } from '../theme';
+import { useIsOnline } from './useIsOnline';
 
 /**
  * Returns the props of a `RefreshControl` that spins until `onRefresh` settles. A query's own
@@ -8,6 +9,7 @@ import { useTheme } from '../theme';
  */
 export function useRefreshControlProps(onRefresh) {
   const { colors } = useTheme();
+  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function handleRefresh() {
@@ -16,7 +18,8 @@ export function useRefreshControlProps(onRefresh) {
   }
 
   return {
-    refreshing: isRefreshing,
+    // Offline, a refetch pauses and does not settle until the connection returns.
+    refreshing: isRefreshing && isOnline,
     onRefresh: handleRefresh,
     tintColor: colors.link,
     colors: [colors.link],

@@ -1,3 +1,5 @@
+import { pluralize } from './text';
+
 const DESCRIPTIONS_BY_CODE = {
   network_error: { title: 'Can’t reach Passfold', message: 'Check your connection and try again.' },
   timeout: { title: 'That took too long', message: 'Check your connection and try again.' },
@@ -96,14 +98,21 @@ const UNKNOWN_ERROR_DESCRIPTION = {
 /**
  * Maps an error to the user's words. `error.message` is technical and is never shown.
  *
- * @param {{code?: string, details?: object}} error
+ * @param {{code?: string, details?: object, retryAfterSeconds?: number}} error
  * @returns {{title: string, message: string}}
  */
-export function describeError({ code, details }) {
+export function describeError({ code, details, retryAfterSeconds }) {
   const description = DESCRIPTIONS_BY_CODE[code] ?? UNKNOWN_ERROR_DESCRIPTION;
   if (code === 'card_declined' && details?.reason) {
     const reason = details.reason.replaceAll('_', ' ');
     return { ...description, title: `${description.title}: ${reason}` };
   }
+  if (code === 'rate_limited' && retryAfterSeconds) {
+    return { ...description, message: `Try again in ${formatRetryDelay(retryAfterSeconds)}.` };
+  }
   return description;
+}
+
+function formatRetryDelay(seconds) {
+  return seconds < 60 ? pluralize(seconds, 'second') : pluralize(Math.ceil(seconds / 60), 'minute');
 }

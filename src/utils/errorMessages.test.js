@@ -21,6 +21,13 @@ describe('describeError', () => {
     expect(describeError(error).title).toBe('Card declined: insufficient funds');
   });
 
+  it.each([
+    [24, 'Try again in 24 seconds.'],
+    [899, 'Try again in 15 minutes.'],
+  ])('names a Retry-After of %i seconds', (retryAfterSeconds, expected) => {
+    expect(describeError({ code: 'rate_limited', retryAfterSeconds }).message).toBe(expected);
+  });
+
   it('hides the technical message of an unknown error', () => {
     expect(describeError(new TypeError('booking is undefined'))).toEqual({
       title: 'Something went wrong',

@@ -1,0 +1,11 @@
+import { getAccountDeletionPreview } from '../api/account';
+import { useUserQuery } from './useApiQuery';
+
+/** Returns the query of what deletion refunds and forfeits. It is not cached, as cutoffs pass. */
+export function useAccountDeletionPreview() {
+  return useUserQuery({
+    queryKey: ['accountDeletionPreview'],
+    request: getAccountDeletionPreview,
+    gcTime: 0,
+  });
+}
