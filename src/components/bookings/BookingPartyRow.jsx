@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { describeParty } from '../../utils/bookings/participants';
+import { Button } from '../Button';
+import { ListRow } from '../ListRow';
+import { RowGroup } from '../RowGroup';
+import { Sheet } from '../Sheet';
+import { ParticipantRow } from './ParticipantRow';
+
+/** Summarises the party of a `booking`, and opens a sheet with each participant's payment. */
+export function BookingPartyRow({ booking, now }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+  const isAnyAwaiting = booking.participants.some(
+    ({ paymentStatus }) => paymentStatus === 'awaiting',
+  );
+
+  return (
+    <>
+      <ListRow
+        icon="account-multiple-outline"
+        {...describeParty(booking.participants, now)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={closeSheet}
+        title="Who’s coming"
+        subtitle={
+          isAnyAwaiting &&
+          'A place that isn’t paid for in time is freed. The rest of the booking stands.'
+        }
+      >
+        <RowGroup>
+          {booking.participants.map((participant) => (
+            <ParticipantRow
+              key={participant.id}
+              participant={participant}
+              booking={booking}
+              now={now}
+            />
+          ))}
+        </RowGroup>
+        <Button label="Done" variant="secondary" onPress={closeSheet} />
+      </Sheet>
+    </>
+  );
+}

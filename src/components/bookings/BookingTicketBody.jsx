@@ -1,0 +1,67 @@
+import { useActiveBusiness } from '../../hooks/useActiveBusiness';
+import {
+  describeCancellationReason,
+  formatCheckinCode,
+} from '../../utils/bookings/bookingMessages';
+import { formatDayTime, formatInlineDayTime } from '../../utils/dateTime';
+import { joinDetails } from '../../utils/text';
+import { SuccessCheck } from '../SuccessCheck';
+import { CheckinCode } from './CheckinCode';
+import { TicketMessage } from './TicketMessage';
+
+/** The check-in code of a `booking`, or what has become of it. */
+export function BookingTicketBody({ booking, now }) {
+  const business = useActiveBusiness();
+  const { status, checkinCode } = booking;
+
+  switch (status) {
+    case 'pending_payment':
+      return (
+        <TicketMessage
+          icon="timer-outline"
+          tone="accent"
+          title="Finish checkout to get your code"
+          message={`Held for you until ${formatInlineDayTime(booking.holdExpiresAt, now)}.`}
+        />
+      );
+    case 'checked_in':
+      return (
+        <TicketMessage
+          artwork={<SuccessCheck />}
+          title="You’re checked in"
+          message={joinDetails(
+            formatDayTime(booking.checkedInAt, now),
+            checkinCode && formatCheckinCode(checkinCode),
+          )}
+        />
+      );
+    case 'no_show':
+      return (
+        <TicketMessage
+          icon="clock-remove-outline"
+          tone="warning"
+          title="You missed this one"
+          message="Check-in closed 15 minutes after the start."
+        />
+      );
+    case 'cancelled':
+      return (
+        <TicketMessage
+          icon="calendar-remove-outline"
+          tone="error"
+          {...describeCancellationReason(booking, business.name)}
+        />
+      );
+    default:
+      return checkinCode ? (
+        <CheckinCode code={checkinCode} />
+      ) : (
+        <TicketMessage
+          icon="lock-outline"
+          tone="info"
+          title="Pay to get your code"
+          message="Your place is held for you in the meantime."
+        />
+      );
+  }
+}

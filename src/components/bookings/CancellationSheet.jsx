@@ -1,0 +1,49 @@
+import { useCancelBooking, useCancellationPreview } from '../../hooks/useBooking';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { ConfirmationSheet } from '../ConfirmationSheet';
+import { QueryView } from '../QueryView';
+import { SkeletonList } from '../SkeletonList';
+import { CancellationPreview } from './CancellationPreview';
+
+/** Shows what cancelling or leaving a `booking` returns, and does it on confirmation. */
+export function CancellationSheet({ booking, onClose }) {
+  const isOnline = useIsOnline();
+  const previewQuery = useCancellationPreview(booking.id);
+  const cancellation = useCancelBooking(booking);
+  const preview = previewQuery.data;
+  const verb = booking.isBooker ? 'Cancel' : 'Leave';
+  const isPaymentForfeited = preview?.isRefundable === false && preview.items.length > 0;
+
+  function handleError(error) {
+    if (error.code === 'refund_changed') {
+      previewQuery.refetch();
+    }
+  }
+
+  return (
+    <ConfirmationSheet
+      isOpen
+      onClose={onClose}
+      title={`${verb} this booking?`}
+      confirmLabel={isPaymentForfeited ? `${verb} without a refund` : `${verb} booking`}
+      cancelLabel="Keep it"
+      onConfirm={() =>
+        cancellation.mutate(
+          { isRefundExpected: preview.isRefundable },
+          { onSuccess: onClose, onError: handleError },
+        )
+      }
+      isLoading={cancellation.isPending}
+      isDisabled={!isOnline || !preview || previewQuery.isFetching}
+      error={cancellation.error}
+    >
+      <QueryView
+        query={previewQuery}
+        skeleton={<SkeletonList rowCount={1} />}
+        offlineMessage="Changes need a connection."
+      >
+        {() => <CancellationPreview preview={preview} />}
+      </QueryView>
+    </ConfirmationSheet>
+  );
+}

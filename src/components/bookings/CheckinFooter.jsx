@@ -1,0 +1,64 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useCheckIn } from '../../hooks/useBooking';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServerTime } from '../../hooks/useServerTime';
+import { describeCheckinWindow } from '../../utils/bookings/bookingMessages';
+import { getCheckinWindowState } from '../../utils/bookings/bookingRules';
+import { Button } from '../Button';
+import { ErrorNotice } from '../ErrorNotice';
+import { ScreenFooter } from '../ScreenFooter';
+import { UnsignedWaiversSheet } from './UnsignedWaiversSheet';
+
+/**
+ * Self check-in for the booker. When a waiver blocks it, the user is sent to the form, which comes
+ * back with the route parameter `shouldCheckIn` to repeat the request.
+ */
+export function CheckinFooter({ booking }) {
+  const navigation = useNavigation();
+  const { shouldCheckIn } = useRoute().params;
+  const isOnline = useIsOnline();
+  const now = useServerTime(1000);
+  const checkin = useCheckIn(booking.id);
+  const isBlockedByWaiver = checkin.error?.code === 'waiver_unsigned';
+
+  const resumeCheckin = useEffectEvent(() => {
+    navigation.setParams({ shouldCheckIn: false });
+    checkin.mutate();
+  });
+
+  useEffect(() => {
+    if (shouldCheckIn) {
+      resumeCheckin();
+    }
+  }, [shouldCheckIn]);
+
+  function openWaiverForm(waiverId) {
+    checkin.reset();
+    navigation.navigate('WaiverForm', { waiverId, checkinBookingId: booking.id });
+  }
+
+  return (
+    <ScreenFooter
+      caption={isOnline ? describeCheckinWindow(booking, now) : 'Self check-in needs a connection'}
+    >
+      {isBlockedByWaiver ? (
+        <UnsignedWaiversSheet
+          waiverIds={checkin.error.details.waiverIds}
+          booking={booking}
+          onSign={openWaiverForm}
+          onClose={checkin.reset}
+        />
+      ) : (
+        <ErrorNotice error={checkin.error} />
+      )}
+      <Button
+        label="Check in"
+        isLoading={checkin.isPending}
+        isDisabled={!isOnline || getCheckinWindowState(booking, now) !== 'open'}
+        onPress={() => checkin.mutate()}
+      />
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,62 @@
+import { useEffect, useRef } from 'react';
+
+import { AddToCalendarButton } from '../../components/bookings/AddToCalendarButton';
+import { BookingChangeActions } from '../../components/bookings/BookingChangeActions';
+import { BookingDetailFooter } from '../../components/bookings/BookingDetailFooter';
+import { BookingDetailRows } from '../../components/bookings/BookingDetailRows';
+import { BookingTicket } from '../../components/bookings/BookingTicket';
+import { Notice } from '../../components/Notice';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { TicketSkeleton } from '../../components/TicketSkeleton';
+import { TitleBar } from '../../components/TitleBar';
+import { useBooking } from '../../hooks/useBooking';
+import { useServerTime } from '../../hooks/useServerTime';
+import { canCancelBooking, isBookingUpcoming } from '../../utils/bookings/bookingRules';
+
+/** A booking's ticket and everything that the user can do with it. */
+export function BookingDetailScreen({ route }) {
+  const { bookingId, wasRescheduled } = route.params;
+  const bookingQuery = useBooking(bookingId);
+  const now = useServerTime();
+  const scrollViewRef = useRef(null);
+  const booking = bookingQuery.data;
+  const isUpcoming = booking && isBookingUpcoming(booking, now);
+  const hasUsableCode = booking?.status === 'confirmed' && Boolean(booking.checkinCode);
+
+  // Cancelling and moving start below the ticket, which shows their result.
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ y: 0 });
+  }, [booking?.status, booking?.sessionId]);
+
+  return (
+    <Screen
+      ref={scrollViewRef}
+      header={
+        <TitleBar
+          title="Your booking"
+          trailing={isUpcoming && <AddToCalendarButton booking={booking} variant="icon" />}
+        />
+      }
+      footer={booking && <BookingDetailFooter booking={booking} now={now} />}
+      onRefresh={bookingQuery.refetch}
+    >
+      <QueryView
+        query={bookingQuery}
+        skeleton={<TicketSkeleton />}
+        offlineMessage={hasUsableCode ? 'Your code still works.' : undefined}
+      >
+        {() => (
+          <>
+            {wasRescheduled && hasUsableCode && (
+              <Notice tone="success" title="Booking moved" message="Your code stays the same." />
+            )}
+            <BookingTicket booking={booking} now={now} />
+            <BookingDetailRows booking={booking} now={now} />
+            {canCancelBooking(booking, now) && <BookingChangeActions booking={booking} now={now} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
