@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { EmptyView } from '../../components/EmptyView';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { EntitlementList } from '../../components/wallet/EntitlementList';
+import { OpenProductsButton } from '../../components/wallet/OpenProductsButton';
+import { VoucherCodeForm } from '../../components/wallet/VoucherCodeForm';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAddVoucher } from '../../hooks/useWallet';
+
+/** The Wallet's vouchers, with the sheet that adds one by its code. */
+export function VouchersTab() {
+  const isOnline = useIsOnline();
+  const addition = useAddVoucher();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  async function addVoucher(code) {
+    await addition.mutateAsync(code);
+    setIsSheetOpen(false);
+  }
+
+  const actions = (
+    <>
+      <Button
+        label="Add a voucher code"
+        icon="gift-outline"
+        isDisabled={!isOnline}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <OpenProductsButton label="Buy a gift voucher" firstType="voucher" />
+    </>
+  );
+
+  return (
+    <>
+      <EntitlementList
+        types={['voucher']}
+        header={
+          addition.isSuccess && (
+            <Notice
+              tone="success"
+              title="Voucher added"
+              message="Choose it at checkout to spend it."
+            />
+          )
+        }
+        actions={actions}
+        empty={
+          <>
+            <EmptyView
+              icon="gift-outline"
+              title="No vouchers yet"
+              message="Add one that you’ve been given, or buy one for a friend."
+            />
+            {actions}
+          </>
+        }
+      />
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title="Add a voucher"
+        subtitle="It stays in your wallet until you spend it."
+      >
+        <VoucherCodeForm submitLabel="Add to wallet" onSubmit={addVoucher} />
+      </Sheet>
+    </>
+  );
+}
