@@ -35,7 +35,7 @@ func ListReceipts(db *gorm.DB, filter business.Filter, page database.PageRequest
 // Lock locks the orders and then their payers' wallets, each in ascending order, and returns the
 // orders. A transaction passes all the orders that it will change to its first call.
 func Lock(tx *gorm.DB, orderIDs []uuid.UUID) ([]Order, error) {
-	orders, err := findByIDs(tx.Clauses(database.RowLock), orderIDs)
+	orders, err := FindByIDs(tx.Clauses(database.RowLock), orderIDs)
 	if err != nil {
 		return nil, err
 	}
@@ -50,7 +50,7 @@ func Lock(tx *gorm.DB, orderIDs []uuid.UUID) ([]Order, error) {
 // FindInvalidEntitlement returns a pack, pass or membership that an unrefunded line of the orders
 // used and that does not cover the given session, or nil when there is none.
 func FindInvalidEntitlement(db *gorm.DB, orderIDs []uuid.UUID, category string, startsAt time.Time) (*wallet.Entitlement, error) {
-	orders, err := findByIDs(db, orderIDs)
+	orders, err := FindByIDs(db, orderIDs)
 	if err != nil {
 		return nil, err
 	}
@@ -61,7 +61,8 @@ func FindInvalidEntitlement(db *gorm.DB, orderIDs []uuid.UUID, category string, 
 	return wallet.FindInvalidEntitlement(db, pricing.ListEntitlementIDs(lines), category, startsAt)
 }
 
-func findByIDs(db *gorm.DB, orderIDs []uuid.UUID) ([]Order, error) {
+// FindByIDs returns the orders in ascending id order, without checking who owns them.
+func FindByIDs(db *gorm.DB, orderIDs []uuid.UUID) ([]Order, error) {
 	if len(orderIDs) == 0 {
 		return nil, nil
 	}
