@@ -1,0 +1,56 @@
+import { useHome } from '../../hooks/useHome';
+import { useOpenSchedule } from '../../hooks/useOpenSchedule';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatDay } from '../../utils/dateTime';
+import { createSectionItems } from '../../utils/listSections';
+import { EmptyView } from '../EmptyView';
+import { QueryList } from '../QueryList';
+import { RowGroup } from '../RowGroup';
+import { SectionHeading } from '../SectionHeading';
+import { BookingListItem } from './BookingListItem';
+import { UpcomingBookingCard } from './UpcomingBookingCard';
+import { WaitlistEntryRow } from '../waitlist/WaitlistEntryRow';
+
+/** Waitlist entries, then bookings by day. It reads Home's query, which is always cached offline. */
+export function UpcomingBookingList() {
+  const openSchedule = useOpenSchedule();
+  const query = useHome();
+  const now = useServerTime();
+  const { upcomingBookings = [], waitlistEntries = [] } = query.data ?? {};
+  const hasWaitlistEntries = waitlistEntries.length > 0;
+
+  return (
+    <QueryList
+      query={query}
+      items={createSectionItems(upcomingBookings, ({ session }) =>
+        formatDay(session.startsAt, now),
+      )}
+      renderItem={({ item }) => (
+        <BookingListItem item={item}>
+          <UpcomingBookingCard booking={item.value} now={now} />
+        </BookingListItem>
+      )}
+      header={
+        hasWaitlistEntries && (
+          <>
+            <SectionHeading title="Waitlist" />
+            <RowGroup>
+              {waitlistEntries.map((entry) => (
+                <WaitlistEntryRow key={entry.id} entry={entry} />
+              ))}
+            </RowGroup>
+          </>
+        )
+      }
+      empty={
+        <EmptyView
+          title="Nothing booked yet"
+          message="Your bookings and their check-in codes will be here."
+          actionLabel="See the schedule"
+          onAction={openSchedule}
+        />
+      }
+      offlineMessage="Your codes still work."
+    />
+  );
+}
