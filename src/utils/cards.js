@@ -26,3 +26,8 @@ export function formatCardExpiry({ expMonth, expYear, isExpired }) {
   const date = `${String(expMonth).padStart(2, '0')}/${String(expYear).slice(-2)}`;
   return `${isExpired ? 'Expired' : 'Expires'} ${date}`;
 }
+
+/** The fields that name a saved card, or a new card's token, in a pay or approve request. */
+export function toCardFields({ id, token, saveCard }) {
+  return token ? { cardToken: token, saveCard } : { savedCardId: id };
+}

@@ -1,0 +1,118 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useTokenizeCard } from '../../hooks/useCards';
+import { spacing } from '../../theme';
+import {
+  cardFormSchema,
+  findCardBrand,
+  formatCardNumber,
+  formatExpiryDate,
+  formatSecurityCode,
+  listGatewayFieldErrors,
+} from '../../utils/cardForm';
+import { getCardBrandName } from '../../utils/cards';
+import { Button } from '../Button';
+import { Checkbox } from '../Checkbox';
+import { ErrorNotice } from '../ErrorNotice';
+import { FormTextField } from '../FormTextField';
+import { Text } from '../Text';
+
+const MIN_SHORT_FIELD_WIDTH = 120;
+
+/** Takes a card's details and calls `onSubmit` with the tokenised card. */
+export function NewCardForm({ onSubmit }) {
+  const { fontScale } = useWindowDimensions();
+  const tokenization = useTokenizeCard();
+  const { control, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(cardFormSchema),
+    defaultValues: { number: '', expiry: '', cvc: '', saveCard: false },
+    mode: 'onTouched',
+  });
+  const brand = findCardBrand(useWatch({ control, name: 'number' }));
+  const { field: saveCardField } = useController({ control, name: 'saveCard' });
+  const shortFieldStyle = { flexGrow: 1, flexBasis: MIN_SHORT_FIELD_WIDTH * fontScale };
+
+  function showFieldErrors(error) {
+    listGatewayFieldErrors(error).forEach(({ name, message }) => setError(name, { message }));
+  }
+
+  const submitCard = handleSubmit((cardDetails) =>
+    tokenization.mutate(cardDetails, {
+      onSuccess: (card) => onSubmit(card),
+      onError: showFieldErrors,
+    }),
+  );
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="number"
+        label="Card number"
+        format={formatCardNumber}
+        placeholder="1234 1234 1234 1234"
+        trailing={
+          brand && (
+            <Text variant="small" color="link">
+              {getCardBrandName(brand)}
+            </Text>
+          )
+        }
+        inputMode="numeric"
+        autoComplete="cc-number"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('expiry')}
+      />
+      <View style={styles.shortFields}>
+        <FormTextField
+          control={control}
+          name="expiry"
+          label="Expiry date"
+          format={formatExpiryDate}
+          placeholder="MM/YY"
+          inputMode="numeric"
+          autoComplete="cc-exp"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('cvc')}
+          style={shortFieldStyle}
+        />
+        <FormTextField
+          control={control}
+          name="cvc"
+          label="Security code"
+          format={formatSecurityCode}
+          placeholder="CVC"
+          inputMode="numeric"
+          autoComplete="cc-csc"
+          enterKeyHint="done"
+          style={shortFieldStyle}
+        />
+      </View>
+      <Checkbox
+        label="Save this card"
+        value={saveCardField.value}
+        onChange={saveCardField.onChange}
+      />
+      {listGatewayFieldErrors(tokenization.error).length === 0 && (
+        <ErrorNotice error={tokenization.error} />
+      )}
+      <Button
+        label="Use this card"
+        icon="lock-outline"
+        isLoading={tokenization.isPending}
+        onPress={submitCard}
+      />
+      <Text variant="caption" color="textSecondary" align="center">
+        Your card number goes straight to the payment provider. Passfold never stores it.
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortFields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
+});

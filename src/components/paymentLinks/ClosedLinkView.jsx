@@ -1,0 +1,24 @@
+import { useLinkBusiness } from '../../hooks/useBusinessLink';
+import { useOpenBusiness } from '../../hooks/useOpenBusiness';
+import { describeClosedLink } from '../../utils/paymentLinks';
+import { EmptyView } from '../EmptyView';
+import { ErrorNotice } from '../ErrorNotice';
+
+/** A paid, expired or cancelled payment `link`, with a way into its business. */
+export function ClosedLinkView({ link }) {
+  const { route, ...description } = describeClosedLink(link);
+  const linking = useLinkBusiness();
+  const openBusiness = useOpenBusiness();
+
+  // A companion who never accepted the link is not linked to the business yet.
+  function openRoute() {
+    linking.mutate(link.business.id, { onSuccess: (business) => openBusiness(business, route) });
+  }
+
+  return (
+    <>
+      <ErrorNotice error={linking.error} />
+      <EmptyView {...description} onAction={openRoute} isActionLoading={linking.isPending} />
+    </>
+  );
+}

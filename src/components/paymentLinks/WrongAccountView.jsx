@@ -1,0 +1,29 @@
+import { useRoute } from '@react-navigation/native';
+
+import { useSignOut } from '../../hooks/useSignOut';
+import { requestNavigation } from '../../stores/navigationStore';
+import { getBookerLabel } from '../../utils/paymentLinks';
+import { EmptyView } from '../EmptyView';
+
+/** For a payment `link` that was sent to another email. The link reopens after the next sign-in. */
+export function WrongAccountView({ link }) {
+  const { name, params } = useRoute();
+  const signOut = useSignOut();
+
+  async function switchAccount() {
+    await signOut.mutateAsync();
+    requestNavigation({ route: { name, params } });
+  }
+
+  return (
+    <EmptyView
+      icon="account-switch-outline"
+      tone="info"
+      title="This link is for another account"
+      message={`${getBookerLabel(link)} sent it to ${link.maskedEmail}. Sign in with that email to open it.`}
+      actionLabel="Switch account"
+      onAction={switchAccount}
+      isActionLoading={signOut.isPending}
+    />
+  );
+}
