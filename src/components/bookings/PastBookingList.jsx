@@ -1,29 +1,20 @@
+import { useOpenSchedule } from '../../hooks/useOpenSchedule';
 import { usePastBookings } from '../../hooks/usePastBookings';
 import { formatMonth } from '../../utils/dateTime';
-import { createSectionItems } from '../../utils/listSections';
 import { EmptyView } from '../EmptyView';
-import { QueryList } from '../QueryList';
-import { RowGroup } from '../RowGroup';
-import { BookingListItem } from './BookingListItem';
+import { SectionedQueryList } from '../SectionedQueryList';
 import { BookingRow } from './BookingRow';
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
 
 /** Ended, missed and cancelled bookings by month, a page at a time. */
 export function PastBookingList() {
-  const openSchedule = useOpenSchedule();
   const query = usePastBookings();
+  const openSchedule = useOpenSchedule();
 
   return (
-    <QueryList
+    <SectionedQueryList
       query={query}
-      items={createSectionItems(query.data ?? [], ({ session }) => formatMonth(session.startsAt))}
-      renderItem={({ item }) => (
-        <BookingListItem item={item}>
-          <RowGroup>
-            <BookingRow booking={item.value} />
-          </RowGroup>
-        </BookingListItem>
-      )}
+      getSectionTitle={({ session }) => formatMonth(session.startsAt)}
+      renderRow={(booking) => <BookingRow booking={booking} />}
       empty={
         <EmptyView
           icon="history"

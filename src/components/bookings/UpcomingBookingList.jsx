@@ -1,13 +1,15 @@
+import { StyleSheet } from 'react-native';
+
 import { useHome } from '../../hooks/useHome';
 import { useOpenSchedule } from '../../hooks/useOpenSchedule';
 import { useServerTime } from '../../hooks/useServerTime';
+import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dateTime';
 import { createSectionItems } from '../../utils/listSections';
 import { EmptyView } from '../EmptyView';
 import { QueryList } from '../QueryList';
 import { RowGroup } from '../RowGroup';
 import { SectionHeading } from '../SectionHeading';
-import { BookingListItem } from './BookingListItem';
 import { UpcomingBookingCard } from './UpcomingBookingCard';
 import { WaitlistEntryRow } from '../waitlist/WaitlistEntryRow';
 
@@ -26,9 +28,10 @@ export function UpcomingBookingList() {
         formatDay(session.startsAt, now),
       )}
       renderItem={({ item }) => (
-        <BookingListItem item={item}>
+        <>
+          {item.isFirst && <SectionHeading title={item.sectionTitle} style={styles.dayHeading} />}
           <UpcomingBookingCard booking={item.value} now={now} />
-        </BookingListItem>
+        </>
       )}
       header={
         hasWaitlistEntries && (
@@ -54,3 +57,7 @@ export function UpcomingBookingList() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  dayHeading: { marginBottom: spacing.s },
+});
