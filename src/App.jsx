@@ -1,13 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { Navigation } from './navigation/Navigation';
-import { ApiProvider } from './providers/ApiProvider';
-import { QueryProvider } from './providers/QueryProvider';
-import { StartupGate } from './providers/StartupGate';
-import { ServicesContext } from './services/ServicesContext';
+import { AppProviders } from './providers/AppProviders';
 
 /**
  * @param {object} props
@@ -15,21 +10,11 @@ import { ServicesContext } from './services/ServicesContext';
  */
 export function App({ services }) {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <StatusBar style="auto" />
-        <ServicesContext value={services}>
-          <QueryProvider>
-            <StartupGate>
-              <ApiProvider>
-                <ErrorBoundary>
-                  <Navigation />
-                </ErrorBoundary>
-              </ApiProvider>
-            </StartupGate>
-          </QueryProvider>
-        </ServicesContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <AppProviders services={services}>
+      <StatusBar style="auto" />
+      <ErrorBoundary>
+        <Navigation />
+      </ErrorBoundary>
+    </AppProviders>
   );
 }

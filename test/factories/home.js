@@ -1,0 +1,8 @@
+import { defineFactory } from './common';
+
+export const createHome = defineFactory({
+  upcomingBookings: [],
+  waitlistEntries: [],
+  chargeRequests: [],
+  unsignedWaivers: [],
+});
