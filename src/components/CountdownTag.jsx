@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { Tag } from './Tag';
 import { useServerTime } from '../hooks/useServerTime';
 import { formatCountdown } from '../utils/duration';
-import { Tag } from './Tag';
 
 const URGENT_THRESHOLD_MS = 60_000;
 

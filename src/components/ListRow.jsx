@@ -20,6 +20,7 @@ const MIN_TITLE_WIDTH = 96;
  * @param {string} [props.subtitle]
  * @param {import('react').ReactNode} [props.trailing] Must not be a control if `onPress` is set.
  * @param {string} [props.actionLabel] Names what pressing the row does, such as "Change".
+ * @param {import('react').ReactNode} [props.children] Further lines below the subtitle.
  */
 export function ListRow({
   icon,
@@ -30,6 +31,7 @@ export function ListRow({
   subtitle,
   trailing,
   actionLabel,
+  children,
   style,
   ...containerProps
 }) {
@@ -48,6 +50,7 @@ export function ListRow({
               {subtitle}
             </Text>
           )}
+          {children}
         </View>
         {trailing}
         {Boolean(actionLabel) && (

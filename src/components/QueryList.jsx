@@ -20,9 +20,18 @@ function ItemSeparator() {
  * @param {object[]} [props.items] The rows, derived from the query's data.
  * @param {import('react').ReactNode} [props.header] Scrolls with the rows, in every state.
  */
-export function QueryList({ query, items, header, skeleton, empty, offlineMessage, ...listProps }) {
+export function QueryList({
+  query,
+  items,
+  header,
+  skeleton,
+  empty,
+  offlineMessage,
+  onRefresh,
+  ...listProps
+}) {
   const { contentInset } = useBottomInsets();
-  const refreshControlProps = useRefreshControlProps(query.refetch);
+  const refreshControlProps = useRefreshControlProps(onRefresh ?? query.refetch);
 
   function fetchNextPage() {
     if (query.hasNextPage && !query.isFetching) {

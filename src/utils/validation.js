@@ -11,3 +11,12 @@ export const emailSchema = z.pipe(
 export const nameSchema = z
   .string()
   .check(z.trim(), z.minLength(1, 'Enter a name'), z.maxLength(120, 'Use 120 characters or fewer'));
+
+/** An empty string is valid, and removes the number. */
+export const phoneSchema = z
+  .string()
+  .check(
+    z.trim(),
+    z.maxLength(32, 'That number is too long'),
+    z.regex(/^(\+?([\s().-]*\d){5,})?$/, 'Enter a number like 07700 900123'),
+  );

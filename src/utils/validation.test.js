@@ -1,4 +1,4 @@
-import { emailSchema, nameSchema } from './validation';
+import { emailSchema, nameSchema, phoneSchema } from './validation';
 
 describe('emailSchema', () => {
   it('trims and lower-cases an email', () => {
@@ -17,5 +17,15 @@ describe('nameSchema', () => {
     const { error } = nameSchema.safeParse('   ');
 
     expect(error.issues[0].message).toBe('Enter a name');
+  });
+});
+
+describe('phoneSchema', () => {
+  it.each(['', '07700 900123', '+1 (415) 555-0100'])('accepts "%s"', (phone) => {
+    expect(phoneSchema.safeParse(phone).success).toBe(true);
+  });
+
+  it.each(['call me', '123'])('rejects "%s"', (phone) => {
+    expect(phoneSchema.safeParse(phone).success).toBe(false);
   });
 });

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { useUnlinkBusiness } from '../../hooks/useBusinessLink';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { BusinessLogo } from '../BusinessLogo';
+import { ConfirmationSheet } from '../ConfirmationSheet';
+import { Notice } from '../Notice';
+import { OfflineNotice } from '../OfflineNotice';
+import { RowGroup } from '../RowGroup';
+import { SelectableRow } from '../SelectableRow';
+
+/** Lets the user choose one of `businesses` and remove it from their list. It is open while mounted. */
+export function UnlinkBusinessSheet({ businesses, onClose }) {
+  const isOnline = useIsOnline();
+  const unlink = useUnlinkBusiness();
+  const [selectedBusiness, setSelectedBusiness] = useState(null);
+  const isBlocked =
+    Boolean(selectedBusiness?.nextBooking) || unlink.error?.code === 'invalid_state';
+
+  function selectBusiness(business) {
+    unlink.reset();
+    setSelectedBusiness(business);
+  }
+
+  return (
+    <ConfirmationSheet
+      isOpen
+      onClose={onClose}
+      title="Remove a place"
+      message="You’ll stop hearing from it. Your wallet there is kept in case you add it again."
+      confirmLabel="Remove"
+      onConfirm={() => unlink.mutate(selectedBusiness.id, { onSuccess: onClose })}
+      isLoading={unlink.isPending}
+      isDisabled={!selectedBusiness || isBlocked || !isOnline}
+      error={isBlocked ? null : unlink.error}
+    >
+      <RowGroup role="radiogroup" aria-label="Your places">
+        {businesses.map((business) => (
+          <SelectableRow
+            key={business.id}
+            leading={<BusinessLogo business={business} />}
+            title={business.name}
+            subtitle={business.town}
+            isSelected={business.id === selectedBusiness?.id}
+            isDisabled={unlink.isPending}
+            onPress={() => selectBusiness(business)}
+          />
+        ))}
+      </RowGroup>
+      {isBlocked && (
+        <Notice
+          tone="warning"
+          title="You still have plans here"
+          message="Cancel your bookings and leave any waitlists first."
+        />
+      )}
+      <OfflineNotice message="Removing a place needs a connection." />
+    </ConfirmationSheet>
+  );
+}

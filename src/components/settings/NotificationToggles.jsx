@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useUpdateNotificationPrefs } from '../../hooks/useNotificationPrefs';
+import { pluralize } from '../../utils/text';
+import { ErrorNotice } from '../ErrorNotice';
+import { ListRow } from '../ListRow';
+import { RowGroup } from '../RowGroup';
+import { Text } from '../Text';
+import { ToggleRow } from '../ToggleRow';
+import { LeadTimeSheet } from './LeadTimeSheet';
+
+/** Saves each change at once. A change shows while it is being saved, and reverts if that fails. */
+export function NotificationToggles({ savedPrefs }) {
+  const isOnline = useIsOnline();
+  const update = useUpdateNotificationPrefs();
+  const [isLeadTimeSheetOpen, setIsLeadTimeSheetOpen] = useState(false);
+  const prefs = update.isPending ? update.variables : savedPrefs;
+
+  function renderToggle(name, title) {
+    return (
+      <ToggleRow
+        title={title}
+        titleVariant="body"
+        value={prefs[name]}
+        isDisabled={!isOnline}
+        onChange={(value) => update.mutate({ ...prefs, [name]: value })}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ErrorNotice error={update.error} title="That change wasn’t saved" />
+      <RowGroup>
+        {renderToggle('confirmations', 'Confirmations')}
+        {renderToggle('reminders', 'Reminders')}
+        <ListRow
+          title="Remind me"
+          titleVariant="body"
+          actionLabel={`${pluralize(prefs.reminderLeadHours, 'hour')} before`}
+          isDisabled={!isOnline || !prefs.reminders}
+          onPress={() => setIsLeadTimeSheetOpen(true)}
+        />
+        {renderToggle('changes', 'Changes')}
+        {renderToggle('waitlist', 'Waitlist')}
+        {renderToggle('chargeRequests', 'Charge requests')}
+      </RowGroup>
+      <Text variant="caption" color="textSecondary">
+        These apply to push and email. Your inbox gets everything.
+      </Text>
+      {isLeadTimeSheetOpen && (
+        <LeadTimeSheet prefs={prefs} onClose={() => setIsLeadTimeSheetOpen(false)} />
+      )}
+    </>
+  );
+}

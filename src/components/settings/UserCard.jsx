@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Avatar } from '../Avatar';
+import { ListRow } from '../ListRow';
+import { RowGroup } from '../RowGroup';
+
+/** The signed-in user. Pressing it opens their profile. */
+export function UserCard({ user }) {
+  const navigation = useNavigation();
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Avatar name={user.name} tone="brand" />}
+        title={user.name || 'Add your name'}
+        subtitle={user.email}
+        accessibilityHint="Opens your profile"
+        onPress={() => navigation.navigate('Profile')}
+      />
+    </RowGroup>
+  );
+}

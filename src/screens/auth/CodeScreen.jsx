@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CodeInput } from '../../components/auth/CodeInput';
+import { ResendCodeLink } from '../../components/auth/ResendCodeLink';
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { IconTile } from '../../components/IconTile';
+import { Notice } from '../../components/Notice';
+import { PageHeading } from '../../components/PageHeading';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TextLink } from '../../components/TextLink';
+import { TitleBar } from '../../components/TitleBar';
+import { useSendAuthCode } from '../../hooks/useSendAuthCode';
+import { useSignIn } from '../../hooks/useSignIn';
+import { getServerTime } from '../../stores/clockStore';
+import { spacing } from '../../theme';
+import { AUTH_CODE_LENGTH } from '../../utils/authCode';
+
+export function CodeScreen({ navigation, route }) {
+  const { email } = route.params;
+  const signIn = useSignIn();
+  const sendCode = useSendAuthCode();
+  const [code, setCode] = useState('');
+  const [sentAt, setSentAt] = useState(getServerTime);
+  const isCodeInvalid = signIn.error?.code === 'invalid_auth_code';
+  const canRetry = !isCodeInvalid && signIn.error?.code !== 'rate_limited';
+
+  function changeCode(newCode) {
+    if (signIn.isPending || newCode === code) {
+      return;
+    }
+    setCode(newCode);
+    signIn.reset();
+    sendCode.reset();
+    if (newCode.length === AUTH_CODE_LENGTH) {
+      signIn.mutate({ email, code: newCode });
+    }
+  }
+
+  function resendCode() {
+    changeCode('');
+    sendCode.mutate({ email }, { onSuccess: () => setSentAt(getServerTime()) });
+  }
+
+  return (
+    <Screen header={<TitleBar />}>
+      <View style={styles.introduction}>
+        <IconTile icon="email-fast-outline" tone="accent" size={68} />
+        <PageHeading title="Check your email" />
+        <View>
+          <Text color="textSecondary">Enter the code we sent to</Text>
+          <Text variant="headline">{email}</Text>
+        </View>
+      </View>
+      <CodeInput value={code} onChange={changeCode} isInvalid={isCodeInvalid} />
+      {signIn.isPending && <Button label="Signing in" isLoading />}
+      <ErrorNotice
+        error={signIn.error}
+        actionLabel={canRetry ? 'Retry' : undefined}
+        onAction={() => signIn.mutate({ email, code })}
+      />
+      <ErrorNotice error={sendCode.error} />
+      {sendCode.isSuccess && (
+        <Notice tone="success" title="New code sent" message="Only the newest code works." />
+      )}
+      <View style={styles.links}>
+        <ResendCodeLink sentAt={sentAt} isSending={sendCode.isPending} onPress={resendCode} />
+        <TextLink label="Change email" onPress={() => navigation.goBack()} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs, paddingVertical: spacing.xs },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.s,
+  },
+});
