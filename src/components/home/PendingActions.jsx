@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useServerTime } from '../../hooks/useServerTime';
-import { formatDayTime } from '../../utils/dateTime';
 import { formatTimeUntil } from '../../utils/duration';
 import { joinDetails } from '../../utils/text';
-import { CountdownTag } from '../CountdownTag';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
+import { WaitlistEntryRow } from '../waitlist/WaitlistEntryRow';
 
 /** What waits for the user's response, most urgent first. It renders nothing when there is none. */
 export function PendingActions({ offers, chargeRequests, unsignedWaivers }) {
@@ -17,16 +16,8 @@ export function PendingActions({ offers, chargeRequests, unsignedWaivers }) {
 
   return (
     <RowGroup>
-      {offers.map(({ id, session, offerExpiresAt }) => (
-        <ListRow
-          key={id}
-          icon="ticket-confirmation-outline"
-          tone="success"
-          title="A place opened up"
-          subtitle={`${session.title}\n${formatDayTime(session.startsAt, now)}`}
-          trailing={<CountdownTag expiresAt={offerExpiresAt} />}
-          onPress={() => navigation.navigate('Waitlist', { waitlistEntryId: id })}
-        />
+      {offers.map((entry) => (
+        <WaitlistEntryRow key={entry.id} entry={entry} />
       ))}
       {chargeRequests.map(({ id, amount, reason, expiresAt }) => (
         <ListRow
