@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"passfold/server/internal/apperror"
 	"passfold/server/internal/database"
@@ -39,14 +38,16 @@ func LockUser(tx *gorm.DB, userID uuid.UUID) error {
 }
 
 // FindOrCreateUser returns the user with the normalized email, and creates one if there is none.
+// It locks the user, as LockUser does.
 func FindOrCreateUser(tx *gorm.DB, email string, now time.Time) (User, error) {
-	err := tx.Clauses(clause.OnConflict{DoNothing: true}).
-		Create(&User{ID: database.NewID(), Email: email, CreatedAt: now}).Error
-	if err != nil {
-		return User{}, err
-	}
 	var user User
-	err = tx.Where("email = ?", email).Take(&user).Error
+	// The no-op update makes RETURNING yield an existing row.
+	err := tx.Raw(`
+		INSERT INTO users (id, email, name, phone, created_at) VALUES (?, ?, '', '', ?)
+		ON CONFLICT (email) WHERE email IS NOT NULL DO UPDATE SET name = users.name
+		RETURNING *`,
+		database.NewID(), email, now,
+	).Take(&user).Error
 	return user, err
 }
 

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"passfold/server/internal/database"
+	"passfold/server/internal/idempotency"
 	"passfold/server/internal/realtime"
 )
 
@@ -71,7 +72,17 @@ func Unlink(tx *gorm.DB, businessID, userID uuid.UUID) error {
 		Update("is_hidden", true).Error
 }
 
-// EraseUser deletes the user's links, with the names that staff entered.
+// EraseUser deletes the user's links, with the names that staff entered and the stored
+// responses that repeat them.
 func EraseUser(tx *gorm.DB, userID uuid.UUID) error {
-	return tx.Where("user_id = ?", userID).Delete(&customerRow{}).Error
+	var deletedRows []customerRow
+	if err := tx.Clauses(clause.Returning{}).Where("user_id = ?", userID).Delete(&deletedRows).Error; err != nil {
+		return err
+	}
+	for _, row := range deletedRows {
+		if err := idempotency.DeleteResponsesWithID(tx, row.BusinessID, row.ID); err != nil {
+			return err
+		}
+	}
+	return nil
 }

@@ -65,12 +65,13 @@ func (d *Dispatcher) claimMessages(ctx context.Context, kind Kind, dueAt time.Ti
 }
 
 func (d *Dispatcher) attemptDelivery(ctx context.Context, handler Handler, claimed message) error {
+	// An attempt that has started is completed and recorded, or the message would be sent twice.
+	ctx = context.WithoutCancel(ctx)
 	deliveryCtx, cancel := context.WithTimeout(ctx, deliveryTimeout)
 	defer cancel()
 	err := handler.deliver(deliveryCtx, claimed.Payload)
 
-	// The result is recorded during shutdown too, or a delivered message would be sent again.
-	row := d.DB.WithContext(context.WithoutCancel(ctx)).Model(&message{}).Where("id = ?", claimed.ID)
+	row := d.DB.WithContext(ctx).Model(&message{}).Where("id = ?", claimed.ID)
 	if err == nil {
 		return row.Delete(&message{}).Error
 	}

@@ -20,13 +20,13 @@ var ErrTokenRejected = errors.New("push provider rejected the token")
 
 // Message is one push message for one device.
 type Message struct {
-	ID        string
-	Platform  Platform
-	PushToken string
-	Title     string
-	Body      string
+	ID        string   `json:"id"`
+	Platform  Platform `json:"platform,omitempty"`
+	PushToken string   `json:"pushToken"`
+	Title     string   `json:"title"`
+	Body      string   `json:"body"`
 	// Data tells the app what to open.
-	Data map[string]string
+	Data map[string]string `json:"data,omitempty"`
 }
 
 // Service delivers push messages.

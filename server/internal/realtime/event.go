@@ -14,7 +14,6 @@ type EventType string
 
 // The types of the LiveEvent schema in openapi.yaml.
 const (
-	TypeReady         EventType = "ready"
 	TypeAvailability  EventType = "availability"
 	TypeSchedule      EventType = "schedule"
 	TypeBooking       EventType = "booking"

@@ -1,0 +1,43 @@
+package main
+
+import (
+	"context"
+	"flag"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+
+	"passfold/server/internal/app"
+	"passfold/server/internal/config"
+	"passfold/server/internal/httpapi"
+)
+
+func runServe(ctx context.Context, args []string) error {
+	parseFlags(flag.NewFlagSet("serve", flag.ExitOnError), args)
+	return runWithApp(func(application *app.App, settings config.Config) error {
+		router, err := application.API.NewRouter(httpapi.Options{
+			GetBaseURL:              func(*http.Request) string { return settings.PublicURL },
+			TrustedProxies:          settings.TrustedProxies,
+			RequestsPerMinute:       settings.RequestsPerMinute,
+			SignInRequestsPerMinute: settings.SignInRequestsPerMinute,
+		})
+		if err != nil {
+			return err
+		}
+		listener, err := net.Listen("tcp", settings.HTTPAddr)
+		if err != nil {
+			return fmt.Errorf("HTTP_ADDR: %w", err)
+		}
+		slog.InfoContext(ctx, "API started", "address", listener.Addr().String())
+		return application.RunAPI(ctx, listener, router)
+	})
+}
+
+func runWorker(ctx context.Context, args []string) error {
+	parseFlags(flag.NewFlagSet("worker", flag.ExitOnError), args)
+	return runWithApp(func(application *app.App, _ config.Config) error {
+		slog.InfoContext(ctx, "worker started")
+		return application.RunWorker(ctx)
+	})
+}

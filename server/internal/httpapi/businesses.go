@@ -1,0 +1,125 @@
+package httpapi
+
+import (
+	"bytes"
+	"context"
+	"fmt"
+	"slices"
+
+	"gorm.io/gorm"
+
+	"passfold/server/api"
+	"passfold/server/internal/auth"
+	"passfold/server/internal/business"
+	"passfold/server/internal/database"
+	"passfold/server/internal/money"
+	"passfold/server/internal/publicurl"
+)
+
+// logoCacheControl can be long, because each upload changes logoUrl.
+const logoCacheControl = "public, max-age=604800"
+
+func (s *Server) ListBusinesses(
+	ctx context.Context, request api.ListBusinessesRequestObject,
+) (api.ListBusinessesResponseObject, error) {
+	scopes, err := business.ListLinkedScopes(s.DB.WithContext(ctx), getUser(ctx).ID)
+	if err != nil {
+		return nil, err
+	}
+	if request.Params.Q != nil {
+		return s.searchBusinesses(ctx, *request.Params.Q, scopes)
+	}
+	return api.ListBusinesses200JSONResponse{Items: mapSlice(scopes, func(scope business.Scope) api.Business {
+		return toLinkedBusiness(ctx, scope)
+	})}, nil
+}
+
+func (s *Server) searchBusinesses(
+	ctx context.Context, query string, linkedScopes []business.Scope,
+) (api.ListBusinessesResponseObject, error) {
+	matches, err := business.Search(s.DB.WithContext(ctx), query)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListBusinesses200JSONResponse{Items: mapSlice(matches, func(match business.Business) api.Business {
+		item := toBusiness(ctx, match)
+		item.IsLinked = new(slices.ContainsFunc(linkedScopes, func(scope business.Scope) bool {
+			return scope.Business.ID == match.ID
+		}))
+		return item
+	})}, nil
+}
+
+func (s *Server) LinkBusiness(
+	ctx context.Context, request api.LinkBusinessRequestObject,
+) (api.LinkBusinessResponseObject, error) {
+	userID := getUser(ctx).ID
+	scope, err := database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (business.Scope, error) {
+		if err := auth.LockUser(tx, userID); err != nil {
+			return business.Scope{}, err
+		}
+		return business.Link(tx, request.ID, userID, s.Clock.Now())
+	})
+	if err != nil {
+		return nil, err
+	}
+	return api.LinkBusiness200JSONResponse(toLinkedBusiness(ctx, scope)), nil
+}
+
+func (s *Server) UnlinkBusiness(
+	ctx context.Context, request api.UnlinkBusinessRequestObject,
+) (api.UnlinkBusinessResponseObject, error) {
+	userID := getUser(ctx).ID
+	return api.UnlinkBusiness204Response{}, s.DB.Transact(ctx, func(tx *gorm.DB) error {
+		if err := auth.LockUser(tx, userID); err != nil {
+			return err
+		}
+		if _, err := business.Get(tx, request.ID); err != nil {
+			return err
+		}
+		return business.Unlink(tx, request.ID, userID)
+	})
+}
+
+func (s *Server) GetBusinessLogo(
+	ctx context.Context, request api.GetBusinessLogoRequestObject,
+) (api.GetBusinessLogoResponseObject, error) {
+	logo, err := s.Logos.GetLogo(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.GetBusinessLogo200ImageResponse{
+		Body:          bytes.NewReader(logo.Content),
+		ContentType:   logo.ContentType,
+		ContentLength: int64(len(logo.Content)),
+		Headers:       api.GetBusinessLogo200ResponseHeaders{CacheControl: logoCacheControl},
+	}, nil
+}
+
+func toLinkedBusiness(ctx context.Context, scope business.Scope) api.Business {
+	item := toBusiness(ctx, scope.Business)
+	item.IsLinked = new(true)
+	item.MemberTier = toOptional(scope.MemberTier)
+	return item
+}
+
+func toBusiness(ctx context.Context, source business.Business) api.Business {
+	item := api.Business{
+		ID:               source.ID,
+		Name:             source.Name,
+		Town:             source.Town,
+		Address:          source.Address,
+		Phone:            source.Phone,
+		Timezone:         source.Timezone,
+		UtcOffset:        source.ToLocalTime(getRequestTime(ctx)).Format("-07:00"),
+		Currency:         source.Currency,
+		CurrencyDigits:   money.GetDigits(source.Currency),
+		CheckinWindowMin: source.CheckinWindowMin,
+		OfferHoldMin:     source.OfferHoldMin,
+		PointsPerCheckin: source.PointsPerCheckin,
+	}
+	if source.LogoID != nil {
+		item.LogoURL = new(publicurl.Resolve(ctx, fmt.Sprintf("/businesses/%s/logo?version=%s", source.ID, source.LogoID)))
+	}
+	return item
+}

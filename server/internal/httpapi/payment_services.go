@@ -1,0 +1,4 @@
+package httpapi
+
+// PaymentServices holds the services behind the order, wallet and charge request routes.
+type PaymentServices struct{}
