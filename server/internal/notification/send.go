@@ -24,6 +24,20 @@ type recipient struct {
 // and email when the user's preferences allow the type. It does nothing when the user is not
 // linked to the business, has removed it, or has been deleted.
 func Send(tx *gorm.DB, now time.Time, message Message) error {
+	return sendMessage(tx, now, message, true)
+}
+
+// SendWithoutEmail is Send for a message whose email the caller sends with SendEmail.
+func SendWithoutEmail(tx *gorm.DB, now time.Time, message Message) error {
+	return sendMessage(tx, now, message, false)
+}
+
+// SendEmail queues an email regardless of preferences. The address need not belong to a user.
+func SendEmail(tx *gorm.DB, now time.Time, email mail.Message) error {
+	return outbox.Enqueue(tx, directEmailKind, email, now)
+}
+
+func sendMessage(tx *gorm.DB, now time.Time, message Message, includesEmail bool) error {
 	target, err := getRecipient(tx, message)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil
@@ -52,12 +66,10 @@ func Send(tx *gorm.DB, now time.Time, message Message) error {
 			return err
 		}
 	}
+	if !includesEmail {
+		return nil
+	}
 	return outbox.Enqueue(tx, notificationEmailKind, notification.ID, now)
-}
-
-// SendEmail queues an email regardless of preferences. The address need not belong to a user.
-func SendEmail(tx *gorm.DB, now time.Time, email mail.Message) error {
-	return outbox.Enqueue(tx, directEmailKind, email, now)
 }
 
 func getRecipient(tx *gorm.DB, message Message) (recipient, error) {

@@ -5,7 +5,6 @@ package apitest
 import (
 	"context"
 	"net"
-	"net/http"
 	"time"
 
 	"github.com/jonboulle/clockwork"
