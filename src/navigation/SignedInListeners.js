@@ -1,3 +1,4 @@
+import { useResumePayment } from '../hooks/useResumePayment';
 import { useNavigationRequests } from './useNavigationRequests';
 import { useActiveBusinessSync } from '../hooks/useActiveBusinessSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
@@ -7,6 +8,8 @@ import { usePushMessages } from '../hooks/usePushMessages';
 export function SignedInListeners({ navigationRef }) {
   useActiveBusinessSync();
   useLiveUpdates();
+  // Before push, so that a notification that launched the app decides the screen.
+  useResumePayment();
   usePushMessages();
   useNavigationRequests(navigationRef);
   return null;

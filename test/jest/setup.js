@@ -5,6 +5,12 @@ import { clearQueryTimers } from './queryTimers';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// Refetches and countdowns run on real timers and can render between any two steps of a test, so
+// React must not demand `act` around every update. Tests wait for results with `findBy…`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(clearQueryTimers);
 
 const consoleMessages = [];
