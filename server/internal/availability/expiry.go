@@ -94,7 +94,7 @@ func (s *LockedSession) notifyUnpaidCompanion(
 
 	err := booking.Notify(tx, record, record.GetBooker(), booking.Notice{
 		Type:  notification.TypeChange,
-		Title: companion.GetDisplayName() + " didn't pay in time",
+		Title: companion.GetDisplayName() + " didn’t pay in time",
 		Body:  fmt.Sprintf("Their payment link for %s ran out. %s", s.Describe(s.Business), bookerOutcome),
 	}, now)
 	if err != nil {

@@ -75,6 +75,11 @@ func (p *Participant) IsAwaitingPayment() bool {
 	return p.IsActive() && p.PaymentStatus == PaymentAwaiting
 }
 
+// HasOpenPaymentLink reports whether the participant is a companion who has a link and has yet to pay.
+func (p *Participant) HasOpenPaymentLink() bool {
+	return p.IsAwaitingPayment() && p.PaymentToken != nil
+}
+
 // IsPayer reports whether the participant is active and has an order of their own.
 // A user is a payer in at most one booking of a session.
 func (p *Participant) IsPayer() bool {

@@ -21,7 +21,7 @@ func notifyPayment(
 ) error {
 	err := booking.Notify(tx, record, payer, booking.Notice{
 		Type:  notification.TypeConfirmation,
-		Title: "You're booked for " + record.Session.Title,
+		Title: "You’re booked for " + record.Session.Title,
 		Body: strings.TrimSpace(fmt.Sprintf("%s, %s. %s",
 			owner.FormatTime(record.StartsAt), record.Session.ResourceName, paidOrder.DescribePayment(owner.Currency))),
 	}, now)
@@ -75,7 +75,7 @@ func sendPaymentLink(
 		Body: fmt.Sprintf("%s. Your share is %s, to pay by %s.", record.Session.Describe(owner),
 			owner.FormatMoney(record.GetItem(companion).Price), owner.FormatTime(*record.PaymentDueAt)),
 	}
-	if err := notification.Send(tx, now, notice.ToMessage(record, *companion.UserID)); err != nil {
+	if err := notification.SendWithoutEmail(tx, now, notice.ToMessage(record, *companion.UserID)); err != nil {
 		return err
 	}
 	return notification.SendEmail(tx, now, mail.Message{

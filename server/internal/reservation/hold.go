@@ -19,7 +19,7 @@ import (
 )
 
 // CreateHold holds capacity for the user and companions, and creates the user's pending order.
-func (s Service) CreateHold(
+func (s *Service) CreateHold(
 	ctx context.Context, scope business.Scope, sessionID uuid.UUID, companions []booking.Companion,
 ) (*booking.Booking, error) {
 	return database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (*booking.Booking, error) {
@@ -32,7 +32,7 @@ func (s Service) CreateHold(
 
 // ReleaseHold ends the user's hold. It leaves alone a booking in any other status, and a hold whose
 // payment is processing.
-func (s Service) ReleaseHold(ctx context.Context, scope business.Scope, bookingID uuid.UUID) (*booking.Booking, error) {
+func (s *Service) ReleaseHold(ctx context.Context, scope business.Scope, bookingID uuid.UUID) (*booking.Booking, error) {
 	return database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (*booking.Booking, error) {
 		now := s.Clock.Now()
 		session, hold, err := availability.LockOwnBooking(tx, scope, bookingID, now)

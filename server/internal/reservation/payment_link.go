@@ -47,8 +47,13 @@ func (l PaymentLink) GetStatus() LinkStatus {
 	}
 }
 
+// GetPrice returns the companion's share at the list price.
+func (l PaymentLink) GetPrice() int64 {
+	return l.Booking.GetItem(l.Companion).Price
+}
+
 // GetPaymentLink returns the link with the given token, or a NotFound error.
-func (s Service) GetPaymentLink(ctx context.Context, token string) (PaymentLink, error) {
+func (s *Service) GetPaymentLink(ctx context.Context, token string) (PaymentLink, error) {
 	record, err := availability.GetCurrent(ctx, s.DB, s.Clock.Now(), func(db *gorm.DB) (*booking.Booking, error) {
 		return booking.GetByPaymentToken(db, token)
 	})
@@ -64,7 +69,7 @@ func (s Service) GetPaymentLink(ctx context.Context, token string) (PaymentLink,
 
 // AcceptPaymentLink links the invited user to the business and creates their pending order.
 // A repeat returns the booking with the same order.
-func (s Service) AcceptPaymentLink(ctx context.Context, link PaymentLink, userID uuid.UUID) (*booking.Booking, error) {
+func (s *Service) AcceptPaymentLink(ctx context.Context, link PaymentLink, userID uuid.UUID) (*booking.Booking, error) {
 	if !link.Companion.IsUser(userID) {
 		return nil, apperror.New(apperror.Forbidden, "the payment link was sent to another email")
 	}

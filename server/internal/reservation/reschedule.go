@@ -23,7 +23,7 @@ const maxRescheduleOptionCount = 200
 
 // ListRescheduleOptions returns the next sessions that match the user's booking, full ones included.
 // They start after now and, unless fromDate is nil, on or after that calendar day.
-func (s Service) ListRescheduleOptions(
+func (s *Service) ListRescheduleOptions(
 	ctx context.Context, scope business.Scope, bookingID uuid.UUID, fromDate *time.Time,
 ) ([]PricedListing, error) {
 	now := s.Clock.Now()
@@ -44,7 +44,7 @@ func (s Service) ListRescheduleOptions(
 
 // Reschedule moves the user's booking, with its party and orders, to another session.
 // A repeat changes nothing.
-func (s Service) Reschedule(
+func (s *Service) Reschedule(
 	ctx context.Context, scope business.Scope, bookingID, targetID uuid.UUID,
 ) (*booking.Booking, error) {
 	return database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (*booking.Booking, error) {

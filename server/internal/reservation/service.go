@@ -25,14 +25,14 @@ type Service struct {
 }
 
 // GetBooking returns a booking in which the user is a participant.
-func (s Service) GetBooking(ctx context.Context, scope business.Scope, bookingID uuid.UUID) (*booking.Booking, error) {
+func (s *Service) GetBooking(ctx context.Context, scope business.Scope, bookingID uuid.UUID) (*booking.Booking, error) {
 	return availability.GetCurrent(ctx, s.DB, s.Clock.Now(), func(db *gorm.DB) (*booking.Booking, error) {
 		return booking.GetForParticipant(db, scope, bookingID)
 	})
 }
 
 // ListUpcomingBookings returns the user's bookings that have not ended, soonest first.
-func (s Service) ListUpcomingBookings(ctx context.Context, scope business.Scope) ([]*booking.Booking, error) {
+func (s *Service) ListUpcomingBookings(ctx context.Context, scope business.Scope) ([]*booking.Booking, error) {
 	now := s.Clock.Now()
 	return availability.ListCurrent(ctx, s.DB, now, func(db *gorm.DB) ([]*booking.Booking, error) {
 		return booking.ListUpcoming(db, scope, now)

@@ -23,7 +23,7 @@ type PricedListing struct {
 
 // ListSessions returns one day's open sessions by start time. A nil date is today, and an empty
 // category matches all.
-func (s Service) ListSessions(
+func (s *Service) ListSessions(
 	ctx context.Context, scope business.Scope, date *time.Time, category string,
 ) ([]PricedListing, error) {
 	now := s.Clock.Now()
@@ -39,7 +39,7 @@ func (s Service) ListSessions(
 }
 
 // GetSession returns a session of any status.
-func (s Service) GetSession(ctx context.Context, scope business.Scope, sessionID uuid.UUID) (PricedListing, error) {
+func (s *Service) GetSession(ctx context.Context, scope business.Scope, sessionID uuid.UUID) (PricedListing, error) {
 	listing, err := availability.GetCurrent(ctx, s.DB, s.Clock.Now(), func(db *gorm.DB) (availability.Listing, error) {
 		return availability.GetListing(db, scope, sessionID)
 	})
@@ -50,7 +50,7 @@ func (s Service) GetSession(ctx context.Context, scope business.Scope, sessionID
 	return priceListing(listing, entitlements), err
 }
 
-func (s Service) listSessions(
+func (s *Service) listSessions(
 	ctx context.Context, scope business.Scope, now time.Time, filter func(query *gorm.DB) *gorm.DB,
 ) ([]PricedListing, error) {
 	listings, err := availability.ListCurrent(ctx, s.DB, now, func(db *gorm.DB) ([]availability.Listing, error) {

@@ -18,21 +18,21 @@ import (
 )
 
 // GetWaitlistEntry returns one of the user's entries.
-func (s Service) GetWaitlistEntry(ctx context.Context, scope business.Scope, entryID uuid.UUID) (*waitlist.Entry, error) {
+func (s *Service) GetWaitlistEntry(ctx context.Context, scope business.Scope, entryID uuid.UUID) (*waitlist.Entry, error) {
 	return availability.GetCurrent(ctx, s.DB, s.Clock.Now(), func(db *gorm.DB) (*waitlist.Entry, error) {
 		return waitlist.Get(db, scope, entryID)
 	})
 }
 
 // ListWaitlistEntries returns the user's waiting and offered entries, soonest session first.
-func (s Service) ListWaitlistEntries(ctx context.Context, scope business.Scope) ([]*waitlist.Entry, error) {
+func (s *Service) ListWaitlistEntries(ctx context.Context, scope business.Scope) ([]*waitlist.Entry, error) {
 	return availability.ListCurrent(ctx, s.DB, s.Clock.Now(), func(db *gorm.DB) ([]*waitlist.Entry, error) {
 		return waitlist.ListActive(db, scope)
 	})
 }
 
 // JoinWaitlist queues a party that does not fit the session's remaining capacity.
-func (s Service) JoinWaitlist(
+func (s *Service) JoinWaitlist(
 	ctx context.Context, scope business.Scope, sessionID uuid.UUID, partySize int,
 ) (*waitlist.Entry, error) {
 	return database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (*waitlist.Entry, error) {
@@ -59,7 +59,7 @@ func (s Service) JoinWaitlist(
 }
 
 // LeaveWaitlist ends the user's entry, and does nothing to one that has already ended.
-func (s Service) LeaveWaitlist(ctx context.Context, scope business.Scope, entryID uuid.UUID) error {
+func (s *Service) LeaveWaitlist(ctx context.Context, scope business.Scope, entryID uuid.UUID) error {
 	return s.DB.Transact(ctx, func(tx *gorm.DB) error {
 		entry, err := lockUserAndGetEntry(tx, scope, entryID)
 		if err != nil || !entry.IsActive() {
@@ -70,7 +70,7 @@ func (s Service) LeaveWaitlist(ctx context.Context, scope business.Scope, entryI
 }
 
 // ClaimOffer turns the user's offer into a hold. A repeat returns the same booking while it stands.
-func (s Service) ClaimOffer(
+func (s *Service) ClaimOffer(
 	ctx context.Context, scope business.Scope, entryID uuid.UUID, companions []booking.Companion,
 ) (*booking.Booking, error) {
 	// This read commits any expiry that is due, which a refused claim would roll back.
