@@ -3,6 +3,7 @@
 package order
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -71,6 +72,16 @@ func (o Order) Kind() Kind {
 	default:
 		return KindChargeRequest
 	}
+}
+
+// WithoutCard returns the order as a business may see it.
+func (o Order) WithoutCard() Order {
+	o.Card = nil
+	o.Refunds = slices.Clone(o.Refunds)
+	for index := range o.Refunds {
+		o.Refunds[index].Card = nil
+	}
+	return o
 }
 
 func (o Order) walletKey() wallet.Key {

@@ -62,8 +62,11 @@ func Issue(tx *gorm.DB, businessID uuid.UUID, params IssueParams, now time.Time)
 	if database.IsUniqueViolation(err, "entitlements_unique_code") {
 		return Entitlement{}, apperror.NewInvalidField("code", "is already the code of another voucher")
 	}
+	if err != nil {
+		return Entitlement{}, err
+	}
 	publishEntitlementChange(tx, entitlement)
-	return entitlement, err
+	return entitlement, nil
 }
 
 // Revoke makes an entitlement unusable. Bookings that it has already covered stand.
