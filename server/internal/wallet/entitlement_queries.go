@@ -17,9 +17,12 @@ func GetEntitlement(db *gorm.DB, entitlementID uuid.UUID) (Entitlement, error) {
 
 // ListEntitlements returns all that the scope's user holds, of every status, newest first.
 func ListEntitlements(db *gorm.DB, scope business.Scope) ([]Entitlement, error) {
+	return listHeldEntitlements(db.Where("business_id = ?", scope.Business.ID), scope.UserID)
+}
+
+func listHeldEntitlements(db *gorm.DB, userID uuid.UUID) ([]Entitlement, error) {
 	var entitlements []Entitlement
-	err := db.Where("COALESCE(user_id, purchaser_id) = ? AND business_id = ?", scope.UserID, scope.Business.ID).
-		Order("created_at DESC, id DESC").Find(&entitlements).Error
+	err := db.Where("COALESCE(user_id, purchaser_id) = ?", userID).Order("created_at DESC, id DESC").Find(&entitlements).Error
 	return entitlements, err
 }
 

@@ -55,6 +55,28 @@ func Get(db *gorm.DB, scope business.Scope) (Wallet, error) {
 	return Wallet{Balances: balances, Entitlements: entitlements}, err
 }
 
+// ListByUser returns the user's wallets, keyed by business id. A missing key is an empty wallet.
+func ListByUser(db *gorm.DB, userID uuid.UUID) (map[uuid.UUID]Wallet, error) {
+	var allBalances []Balances
+	if err := db.Where("user_id = ?", userID).Find(&allBalances).Error; err != nil {
+		return nil, err
+	}
+	entitlements, err := listHeldEntitlements(db, userID)
+	if err != nil {
+		return nil, err
+	}
+	wallets := map[uuid.UUID]Wallet{}
+	for _, balances := range allBalances {
+		wallets[balances.BusinessID] = Wallet{Balances: balances}
+	}
+	for _, entitlement := range entitlements {
+		held := wallets[entitlement.BusinessID]
+		held.Entitlements = append(held.Entitlements, entitlement)
+		wallets[entitlement.BusinessID] = held
+	}
+	return wallets, nil
+}
+
 // GetBalances returns the scope's credit and points, which are 0 in a wallet that was never used.
 func GetBalances(db *gorm.DB, scope business.Scope) (Balances, error) {
 	balances := Balances{Key: NewKey(scope)}
