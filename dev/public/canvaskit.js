@@ -1,0 +1,1 @@
+../../node_modules/canvaskit-wasm/bin/full/canvaskit.js

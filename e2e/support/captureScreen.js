@@ -1,0 +1,46 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+/** The last variant is the one in which tests run. */
+const VARIANTS = [
+  { colorScheme: 'light', width: 320, height: 568 },
+  { colorScheme: 'dark', width: 320, height: 568 },
+  { colorScheme: 'dark', width: 390, height: 844, shouldRunAxe: true },
+  { colorScheme: 'light', width: 390, height: 844, shouldRunAxe: true },
+];
+
+const MAX_CAPTURE_COUNT = 6;
+
+/**
+ * Saves the screen as `screenshots/<name>-<scheme>-<size>.png` in light and dark at both sizes. A
+ * serious or critical axe finding fails the test, which still captures its other screens.
+ */
+export async function captureScreen(page, name) {
+  for (const { colorScheme, width, height, shouldRunAxe } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await saveStableScreenshot(page, `screenshots/${name}-${colorScheme}-${width}x${height}.png`);
+    if (shouldRunAxe) {
+      expect.soft(await findAxeViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
+    }
+  }
+}
+
+/** Captures until two pictures in a row are equal, because a resize takes several layout passes. */
+async function saveStableScreenshot(page, path) {
+  let previousPicture;
+  for (let count = 0; count < MAX_CAPTURE_COUNT; count += 1) {
+    const picture = await page.screenshot({ path, animations: 'disabled' });
+    if (previousPicture?.equals(picture)) {
+      return;
+    }
+    previousPicture = picture;
+  }
+}
+
+async function findAxeViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
