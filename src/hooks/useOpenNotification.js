@@ -2,15 +2,6 @@ import { useBusinesses } from './useBusinesses';
 import { useOpenBusiness } from './useOpenBusiness';
 import { requestNavigation } from '../stores/navigationStore';
 
-/** The screen for each id that a notification can carry. The first id present decides. */
-const TARGETS = [
-  { idName: 'chargeRequestId', routeName: 'ChargeRequest' },
-  { idName: 'waitlistEntryId', routeName: 'Waitlist' },
-  { idName: 'bookingId', routeName: 'BookingDetail' },
-  { idName: 'entitlementId', routeName: 'EntitlementDetail' },
-  { idName: 'orderId', routeName: 'Receipt' },
-];
-
 /** Returns a function that shows what a notification is about, in its business. */
 export function useOpenNotification() {
   const { data: businesses, refetch } = useBusinesses();
@@ -28,9 +19,13 @@ export function useOpenNotification() {
   };
 }
 
-function getTargetRoute(notification) {
-  const target = TARGETS.find(({ idName }) => notification[idName]);
-  return (
-    target && { name: target.routeName, params: { [target.idName]: notification[target.idName] } }
-  );
+function getTargetRoute({ chargeRequestId, waitlistEntryId, bookingId, entitlementId, orderId }) {
+  const routes = [
+    chargeRequestId && { name: 'ChargeRequest', params: { chargeRequestId } },
+    waitlistEntryId && { name: 'Waitlist', params: { entryId: waitlistEntryId } },
+    bookingId && { name: 'BookingDetail', params: { bookingId } },
+    entitlementId && { name: 'EntitlementDetail', params: { entitlementId } },
+    orderId && { name: 'Receipt', params: { orderId } },
+  ];
+  return routes.find(Boolean);
 }

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 
+import { BannerHost } from '../components/notifications/BannerHost';
 import { useAuthStore } from '../stores/authStore';
 import { useNavigationColors } from '../theme';
 import { RootNavigator } from './RootNavigator';
@@ -25,6 +26,7 @@ export function Navigation() {
         <RootNavigator isSignedIn={Boolean(userId)} />
         {userId && <SignedInListeners navigationRef={navigationRef} />}
       </BottomSheetModalProvider>
+      {userId && <BannerHost />}
     </NavigationContainer>
   );
 }

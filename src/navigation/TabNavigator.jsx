@@ -11,7 +11,7 @@ const TAB_SCREENS = getScreens('tabs');
 export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {TAB_NAMES.filter((name) => TAB_SCREENS[name]).map((name) => (
+      {TAB_NAMES.map((name) => (
         <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
       ))}
     </Tab.Navigator>
