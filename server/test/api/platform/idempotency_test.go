@@ -1,0 +1,90 @@
+package platform_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"passfold/server/api"
+	"passfold/server/test/apitest"
+)
+
+func postCredit(staff *apitest.Client, customerID uuid.UUID, delta int) *apitest.Response {
+	return staff.Post("/staff/ledger-entries",
+		apitest.JSON{"customerId": customerID, "kind": "credit", "delta": delta, "reason": "Goodwill"})
+}
+
+func postCreditWithKey(customer *apitest.Customer, key string, delta int) *apitest.Response {
+	return postCredit(customer.Business.WithHeader("Idempotency-Key", key), customer.CustomerID, delta)
+}
+
+func getCreditBalance(client *apitest.Client) int64 {
+	return apitest.Get[api.Wallet](client, "/wallet").CreditBalance.Amount
+}
+
+func TestRepeatWithSameKeyReturnsFirstResponse(t *testing.T) {
+	t.Parallel()
+	customer := apitest.NewServer(t).CreateBusiness().CreateCustomer()
+	first := postCreditWithKey(customer, "key-1", 500)
+
+	repeat := postCreditWithKey(customer, "key-1", 500)
+
+	repeat.RequireStatus(http.StatusCreated)
+	assert.JSONEq(t, string(first.Body), string(repeat.Body))
+}
+
+func TestConcurrentRepeatsWithSameKeyCreateOnce(t *testing.T) {
+	t.Parallel()
+	customer := apitest.NewServer(t).CreateBusiness().CreateCustomer()
+
+	responses := apitest.SendConcurrently(12, func(int) *apitest.Response { return postCreditWithKey(customer, "key-1", 500) })
+
+	assert.Equal(t, map[int]int{201: 12}, apitest.CountStatuses(responses))
+	assert.EqualValues(t, 500, getCreditBalance(customer.Client))
+}
+
+func TestSameKeyWithDifferentBodyIsRefused(t *testing.T) {
+	t.Parallel()
+	customer := apitest.NewServer(t).CreateBusiness().CreateCustomer()
+	postCreditWithKey(customer, "key-1", 500).RequireStatus(http.StatusCreated)
+
+	postCreditWithKey(customer, "key-1", 900).RequireInvalidFields("Idempotency-Key")
+}
+
+func TestFailedRequestDoesNotConsumeKey(t *testing.T) {
+	t.Parallel()
+	customer := apitest.NewServer(t).CreateBusiness().CreateCustomer()
+	postCreditWithKey(customer, "key-1", -500).RequireInvalidFields("delta")
+
+	postCreditWithKey(customer, "key-1", 500).RequireStatus(http.StatusCreated)
+}
+
+func TestKeysOfDifferentBusinessesAreIndependent(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	postCreditWithKey(server.CreateBusiness().CreateCustomer(), "key-1", 500).RequireStatus(http.StatusCreated)
+	customer := server.CreateBusiness().CreateCustomer()
+
+	postCreditWithKey(customer, "key-1", 900).RequireStatus(http.StatusCreated)
+
+	assert.EqualValues(t, 900, getCreditBalance(customer.Client))
+}
+
+func TestAccountDeletionErasesStoredResponsesAboutCustomer(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	studio := server.CreateBusiness()
+	for _, email := range []string{userEmail, "grace@example.com"} {
+		studio.WithHeader("Idempotency-Key", email).Post("/staff/customers", apitest.JSON{"email": email, "name": "Name"}).
+			RequireStatus(http.StatusCreated)
+	}
+
+	server.SignIn(userEmail).Delete("/account").RequireStatus(http.StatusNoContent)
+
+	var keys []string
+	require.NoError(t, server.App.DB.WithContext(t.Context()).Table("idempotency_keys").Pluck("key", &keys).Error)
+	assert.Equal(t, []string{"grace@example.com"}, keys)
+}
