@@ -24,11 +24,11 @@ var StartTime = time.Date(2027, time.March, 1, 9, 0, 0, 0, time.UTC)
 // Server is a running deployment. No job runs unless the test calls AdvanceClock or RunDueJobs.
 type Server struct {
 	*Instance
-	Clock *clockwork.FakeClock
-	Fakes *fakes.Services
+	Clock  *clockwork.FakeClock
+	Fakes  *fakes.Services
+	Schema *testdb.Schema
 
-	t      testdb.TB
-	schema *testdb.Schema
+	t testdb.TB
 }
 
 // Instance is one API process of a Server, with its own connection pool.
@@ -44,7 +44,7 @@ type InstanceOption func(*app.Dependencies, *httpapi.Options)
 // NewServer starts a deployment with one instance and no data. It stops when the test ends.
 func NewServer(t testdb.TB, options ...InstanceOption) *Server {
 	t.Helper()
-	server := &Server{t: t, schema: testdb.AcquireSchema(t), Clock: clockwork.NewFakeClockAt(StartTime)}
+	server := &Server{t: t, Schema: testdb.AcquireSchema(t), Clock: clockwork.NewFakeClockAt(StartTime)}
 	var err error
 	server.Fakes, err = fakes.Start(server.Clock)
 	require.NoError(t, err)
@@ -60,7 +60,7 @@ func (s *Server) StartInstance(options ...InstanceOption) *Instance {
 	require.NoError(s.t, err)
 	baseURL := "http://" + listener.Addr().String()
 
-	dependencies := s.Fakes.NewDependencies(s.schema.Open(s.t), baseURL)
+	dependencies := s.Fakes.NewDependencies(s.Schema.Open(s.t), baseURL)
 	var httpOptions httpapi.Options
 	for _, applyOption := range options {
 		applyOption(&dependencies, &httpOptions)

@@ -46,7 +46,7 @@ func Start(clock clockwork.Clock) (*Services, error) {
 		Push:        &fakepush.Service{},
 		Gateway:     fakegateway.New(clock),
 		clock:       clock,
-		tokenSecret: []byte(rand.Text()),
+		tokenSecret: []byte(rand.Text() + rand.Text()),
 	}
 	var err error
 	if services.Redis, err = miniredis.Run(); err != nil {

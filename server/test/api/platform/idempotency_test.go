@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -12,17 +11,9 @@ import (
 	"passfold/server/test/apitest"
 )
 
-func postCredit(staff *apitest.Client, customerID uuid.UUID, delta int) *apitest.Response {
-	return staff.Post("/staff/ledger-entries",
-		apitest.JSON{"customerId": customerID, "kind": "credit", "delta": delta, "reason": "Goodwill"})
-}
-
 func postCreditWithKey(customer *apitest.Customer, key string, delta int) *apitest.Response {
-	return postCredit(customer.Business.WithHeader("Idempotency-Key", key), customer.CustomerID, delta)
-}
-
-func getCreditBalance(client *apitest.Client) int64 {
-	return apitest.Get[api.Wallet](client, "/wallet").CreditBalance.Amount
+	return customer.Business.WithHeader("Idempotency-Key", key).Post("/staff/ledger-entries",
+		apitest.JSON{"customerId": customer.CustomerID, "kind": "credit", "delta": delta, "reason": "Goodwill"})
 }
 
 func TestRepeatWithSameKeyReturnsFirstResponse(t *testing.T) {
@@ -43,7 +34,7 @@ func TestConcurrentRepeatsWithSameKeyCreateOnce(t *testing.T) {
 	responses := apitest.SendConcurrently(12, func(int) *apitest.Response { return postCreditWithKey(customer, "key-1", 500) })
 
 	assert.Equal(t, map[int]int{201: 12}, apitest.CountStatuses(responses))
-	assert.EqualValues(t, 500, getCreditBalance(customer.Client))
+	assert.EqualValues(t, 500, customer.GetWallet().CreditBalance.Amount)
 }
 
 func TestSameKeyWithDifferentBodyIsRefused(t *testing.T) {
@@ -70,7 +61,7 @@ func TestKeysOfDifferentBusinessesAreIndependent(t *testing.T) {
 
 	postCreditWithKey(customer, "key-1", 900).RequireStatus(http.StatusCreated)
 
-	assert.EqualValues(t, 900, getCreditBalance(customer.Client))
+	assert.EqualValues(t, 900, customer.GetWallet().CreditBalance.Amount)
 }
 
 func TestAccountDeletionErasesStoredResponsesAboutCustomer(t *testing.T) {

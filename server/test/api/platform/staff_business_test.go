@@ -1,9 +1,6 @@
 package platform_test
 
 import (
-	"bytes"
-	"image"
-	"image/png"
 	"net/http"
 	"testing"
 	"time"
@@ -15,17 +12,6 @@ import (
 	"passfold/server/internal/business"
 	"passfold/server/test/apitest"
 )
-
-func encodePNG(t *testing.T, width int) []byte {
-	t.Helper()
-	var content bytes.Buffer
-	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, width, 1))))
-	return content.Bytes()
-}
-
-func uploadLogo(studio *apitest.Business, content []byte) *apitest.Response {
-	return studio.WithHeader("Content-Type", "image/png").Put("/staff/business/logo", content)
-}
 
 func TestBusinessUpdateStoresZeroAndKeepsOmittedFields(t *testing.T) {
 	t.Parallel()
@@ -81,9 +67,9 @@ func TestRotatingStaffKeyRevokesPreviousKey(t *testing.T) {
 func TestUploadedLogoIsPublicAtLogoURL(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	logo := encodePNG(t, 8)
+	logo := apitest.EncodeBlankPNG(t, 8)
 
-	updated := apitest.Decode[api.Business](uploadLogo(server.CreateBusiness(), logo), http.StatusOK)
+	updated := apitest.Decode[api.Business](server.CreateBusiness().UploadLogo(logo), http.StatusOK)
 
 	response := server.Anonymous.Get(*updated.LogoURL)
 	assert.Equal(t, logo, response.Body)
@@ -94,10 +80,10 @@ func TestReplacingLogoDeletesPreviousFile(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	studio := server.CreateBusiness()
-	uploadLogo(studio, encodePNG(t, 8)).RequireStatus(http.StatusOK)
+	studio.UploadLogo(apitest.EncodeBlankPNG(t, 8)).RequireStatus(http.StatusOK)
 	previousKeys := server.ListFileKeys()
 
-	uploadLogo(studio, encodePNG(t, 16)).RequireStatus(http.StatusOK)
+	studio.UploadLogo(apitest.EncodeBlankPNG(t, 16)).RequireStatus(http.StatusOK)
 
 	assert.Len(t, server.ListFileKeys(), 1)
 	assert.NotEqual(t, previousKeys, server.ListFileKeys())
@@ -107,8 +93,8 @@ func TestLogoUploadRefusesOtherFormatsAndLargeImages(t *testing.T) {
 	t.Parallel()
 	studio := apitest.NewServer(t).CreateBusiness()
 
-	for _, content := range [][]byte{{}, []byte(`<svg xmlns="http://www.w3.org/2000/svg"/>`), encodePNG(t, 2049)} {
-		uploadLogo(studio, content).RequireInvalidFields("body")
+	for _, content := range [][]byte{{}, []byte(`<svg xmlns="http://www.w3.org/2000/svg"/>`), apitest.EncodeBlankPNG(t, 2049)} {
+		studio.UploadLogo(content).RequireInvalidFields("body")
 	}
 }
 
@@ -118,7 +104,7 @@ func TestLogoUploadDuringStorageOutageChangesNothing(t *testing.T) {
 	studio := server.CreateBusiness()
 	server.Fakes.S3.SetUnavailable(true)
 
-	uploadLogo(studio, encodePNG(t, 8)).RequireError(http.StatusServiceUnavailable, "service_unavailable")
+	studio.UploadLogo(apitest.EncodeBlankPNG(t, 8)).RequireError(http.StatusServiceUnavailable, "service_unavailable")
 
 	assert.Nil(t, apitest.Get[api.Business](studio, "/staff/business").LogoURL)
 }

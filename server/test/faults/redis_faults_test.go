@@ -1,0 +1,64 @@
+//go:build faults
+
+package faults_test
+
+import (
+	"testing"
+
+	"github.com/gorilla/websocket"
+	"github.com/redis/go-redis/v9"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"passfold/server/api"
+)
+
+func TestRedisFlushLosesNoQueuedEmail(t *testing.T) {
+	d := startDeployment(t)
+	customer := d.studio.CreateCustomer()
+	d.server.Fakes.SMTP.SetUnavailable(true)
+	d.bookByCard(customer)
+	d.waitForOutboxRetry()
+	redisClient := redis.NewClient(&redis.Options{Addr: d.redisProcess.listenAddress})
+	defer redisClient.Close()
+
+	require.NoError(t, redisClient.FlushAll(t.Context()).Err())
+
+	d.server.Fakes.SMTP.SetUnavailable(false)
+	d.waitForEmptyOutbox()
+	assert.Len(t, d.server.Fakes.SMTP.ListEmails(customer.User.Email), 1)
+}
+
+func TestBookingWorksWhileRedisIsDown(t *testing.T) {
+	d := startDeployment(t)
+
+	d.redisProcess.kill()
+
+	assert.Equal(t, api.BookingStatusConfirmed, d.bookByCard(d.studio.CreateCustomer()).Status)
+}
+
+func TestEmailQueuedDuringRedisOutageIsSentOnce(t *testing.T) {
+	d := startDeployment(t)
+	customer := d.studio.CreateCustomer()
+	d.redisProcess.kill()
+	d.bookByCard(customer)
+
+	d.redisProcess.start()
+
+	d.waitForEmptyOutbox()
+	assert.Len(t, d.server.Fakes.SMTP.ListEmails(customer.User.Email), 1)
+}
+
+func TestLiveEventsResumeAfterRedisOutage(t *testing.T) {
+	d := startDeployment(t)
+	customer := d.studio.CreateCustomer()
+	staleConnection := customer.OpenLiveConnection()
+	d.redisProcess.kill()
+	require.Equal(t, websocket.CloseTryAgainLater, staleConnection.WaitForClose())
+	d.redisProcess.start()
+	connection := customer.OpenLiveConnection()
+
+	customer.CreateHold(d.studio.CreateSession().ID)
+
+	assert.Equal(t, new(9), connection.WaitForEvent("availability").RemainingCapacity)
+}
