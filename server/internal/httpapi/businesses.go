@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"slices"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"passfold/server/api"
@@ -14,6 +15,7 @@ import (
 	"passfold/server/internal/database"
 	"passfold/server/internal/money"
 	"passfold/server/internal/publicurl"
+	"passfold/server/internal/reservation"
 )
 
 // logoCacheControl can be long, because each upload changes logoUrl.
@@ -29,9 +31,24 @@ func (s *Server) ListBusinesses(
 	if request.Params.Q != nil {
 		return s.searchBusinesses(ctx, *request.Params.Q, scopes)
 	}
+	upcomingBookings, err := s.listBookingSummaries(ctx, getUser(ctx).ID)
+	if err != nil {
+		return nil, err
+	}
 	return api.ListBusinesses200JSONResponse{Items: mapSlice(scopes, func(scope business.Scope) api.Business {
-		return toLinkedBusiness(ctx, scope)
+		item := toLinkedBusiness(ctx, scope)
+		item.NextBooking = findFirstBooking(upcomingBookings, scope.Business.ID)
+		return item
 	})}, nil
+}
+
+func findFirstBooking(bookings []api.BookingSummary, businessID uuid.UUID) *api.BookingSummary {
+	for _, summary := range bookings {
+		if summary.BusinessID == businessID {
+			return &summary
+		}
+	}
+	return nil
 }
 
 func (s *Server) searchBusinesses(
@@ -75,6 +92,13 @@ func (s *Server) UnlinkBusiness(
 			return err
 		}
 		if _, err := business.Get(tx, request.ID); err != nil {
+			return err
+		}
+		scope, err := business.LoadScope(tx, request.ID, userID)
+		if err != nil {
+			return err
+		}
+		if err := reservation.RequireNoneUpcoming(tx, scope, s.Clock.Now()); err != nil {
 			return err
 		}
 		return business.Unlink(tx, request.ID, userID)

@@ -7,6 +7,7 @@ import (
 
 	"passfold/server/api"
 	"passfold/server/internal/auth"
+	"passfold/server/internal/booking"
 	"passfold/server/internal/notification"
 	"passfold/server/internal/push"
 )
@@ -69,7 +70,10 @@ func (s *Server) UpdateNotificationPrefs(
 		if err := auth.LockUser(tx, prefs.UserID); err != nil {
 			return err
 		}
-		return notification.SavePrefs(tx, prefs)
+		if err := notification.SavePrefs(tx, prefs); err != nil {
+			return err
+		}
+		return booking.ScheduleUserReminders(tx, prefs.UserID, s.Clock.Now())
 	})
 }
 
