@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"net/url"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -24,6 +25,12 @@ func formatLinkPath(businessID uuid.UUID) string {
 
 func unlinkCustomer(customer *apitest.Customer) {
 	customer.Delete(formatLinkPath(customer.Business.ID)).RequireStatus(http.StatusNoContent)
+}
+
+func bookSessionStartingIn(customer *apitest.Customer, delay time.Duration) api.Booking {
+	hold := customer.CreateHold(customer.Business.CreateSession(apitest.JSON{"startsAt": apitest.StartTime.Add(delay)}).ID)
+	customer.PayOrder(*hold.OrderID)
+	return hold
 }
 
 func listBusinessNames(user *apitest.User, path string) []string {
@@ -103,4 +110,40 @@ func TestBusinessRouteWithoutBusinessIDNamesHeader(t *testing.T) {
 	user := apitest.NewServer(t).SignIn(userEmail)
 
 	user.Get("/wallet").RequireInvalidFields("X-Business-Id")
+}
+
+func TestRelinkingRestoresWallet(t *testing.T) {
+	t.Parallel()
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
+	studio.AddCredit(customer, 500)
+	unlinkCustomer(customer)
+
+	customer.Post(formatLinkPath(studio.ID), nil).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, apitest.GBP(500), customer.GetWallet().CreditBalance)
+}
+
+func TestUnlinkWithUpcomingBookingIsRefused(t *testing.T) {
+	t.Parallel()
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
+	bookSessionStartingIn(customer, 48*time.Hour)
+
+	customer.Delete(formatLinkPath(studio.ID)).RequireError(http.StatusConflict, "invalid_state")
+}
+
+func TestBusinessListShowsSoonestBookingOfEachBusiness(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	customer := createNamedBusiness(server, "Gym", "Bath").CreateCustomer()
+	createNamedBusiness(server, "Spa", "Bath").LinkUser(customer.User)
+	bookSessionStartingIn(customer, 72*time.Hour)
+	soonest := bookSessionStartingIn(customer, 48*time.Hour)
+
+	items := apitest.Get[api.BusinessList](customer, "/businesses").Items
+
+	require.NotNil(t, items[0].NextBooking)
+	assert.Equal(t, soonest.ID, items[0].NextBooking.ID)
+	assert.Nil(t, items[1].NextBooking)
 }

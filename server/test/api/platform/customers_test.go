@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -35,6 +36,16 @@ func TestCustomerAddedBeforeFirstSignInFindsBusinessInList(t *testing.T) {
 	addCustomer(server.CreateBusiness(), " Ada@Example.com ")
 
 	assert.Equal(t, []string{"Northside Studio"}, listBusinessNames(server.SignIn(userEmail), "/businesses"))
+}
+
+func TestCreditIssuedBeforeFirstSignInIsInWallet(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	studio := server.CreateBusiness()
+
+	studio.AddCredit(&apitest.Customer{CustomerID: addCustomer(studio, userEmail).CustomerID}, 500)
+
+	assert.Equal(t, apitest.GBP(500), server.SignIn(userEmail).WithBusiness(studio).GetWallet().CreditBalance)
 }
 
 func TestAddingExistingCustomerUpdatesThatCustomer(t *testing.T) {
@@ -71,6 +82,18 @@ func TestStaffSeeProfileAfterUserLinks(t *testing.T) {
 	actual := listCustomers(studio)[0]
 	assert.Equal(t, "Ada King", actual.Name)
 	assert.Equal(t, new("07700 900123"), actual.Phone)
+}
+
+func TestStaffSeeProfileAfterUserBooks(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	studio := server.CreateBusiness()
+	addCustomer(studio, userEmail)
+	customer := &apitest.Customer{Client: signInWithProfile(server).WithBusiness(studio), Business: studio}
+
+	bookSessionStartingIn(customer, 48*time.Hour)
+
+	assert.Equal(t, "Ada King", listCustomers(studio)[0].Name)
 }
 
 func TestStaffCannotRestoreBusinessThatUserRemoved(t *testing.T) {
