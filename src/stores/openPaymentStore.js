@@ -1,13 +1,13 @@
 import { createUserStore } from './createUserStore';
 
-/** `route` is the screen that waits for a payment's result. It outlives a killed app. */
-const useOpenPaymentStore = createUserStore('open-payment', { route: null });
+/** By business id, the route of the screen that waits for a payment's result. */
+const useOpenPaymentStore = createUserStore('open-payment', {});
 
-export function getOpenPaymentRoute() {
-  return useOpenPaymentStore.getState().route;
+export function getOpenPaymentRoute(businessId) {
+  return useOpenPaymentStore.getState()[businessId];
 }
 
 /** @param {?{name: string, params: object}} route */
-export function setOpenPaymentRoute(route) {
-  useOpenPaymentStore.setState({ route });
+export function setOpenPaymentRoute(businessId, route) {
+  useOpenPaymentStore.setState({ [businessId]: route });
 }

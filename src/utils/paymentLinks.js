@@ -14,8 +14,8 @@ export function describeClosedLink({ status, session, bookingId }) {
     return {
       icon: 'check-bold',
       tone: 'success',
-      title: 'You’ve already paid',
-      message: `Your place at ${subject} is confirmed.`,
+      title: 'Your place is paid for',
+      message: `You’re booked for ${subject}.`,
       actionLabel: 'View booking',
       route: { name: 'BookingDetail', params: { bookingId } },
     };

@@ -24,7 +24,9 @@ export function ChargeRequestScreen({ route }) {
     );
   }
 
-  const status = progress.isAwaitingResult ? 'pending' : getChargeStatus(chargeRequest, now);
+  const status = progress.isAwaitingResult
+    ? chargeRequest.status
+    : getChargeStatus(chargeRequest, now);
   return (
     <Screen
       ref={scrollViewRef}

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { createOrder, createPack, createVoucher } from '../../../test/factories';
+import { pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
+
+function renderPaidProductCheckout(entitlement) {
+  return renderApp({
+    route: { name: 'Checkout', params: { orderId: 'order-1' } },
+    routes: {
+      'GET /orders/:id': createOrder({ kind: 'product', bookingId: undefined, entitlement }),
+    },
+  });
+}
+
+it('shows the pack that was bought', async () => {
+  await renderPaidProductCheckout(createPack());
+
+  expect(await screen.findByText('It’s in your wallet')).toBeOnTheScreen();
+  expect(screen.getByText('10-class pack')).toBeOnTheScreen();
+});
+
+it('shares a bought voucher’s code as a gift', async () => {
+  const { services } = await renderPaidProductCheckout(
+    createVoucher({ userId: undefined, code: 'GIFT' }),
+  );
+
+  await pressButton('Share as a gift');
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('Voucher code: GIFT'),
+  );
+});
