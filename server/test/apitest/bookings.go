@@ -25,6 +25,14 @@ func (c *Customer) CreateHold(sessionID uuid.UUID, companions ...api.Companion) 
 	return Decode[api.Booking](c.RequestHold(sessionID, companions...), http.StatusCreated)
 }
 
+// BookSession creates a hold, pays it as PayOrder does, and returns the confirmed booking.
+func (c *Customer) BookSession(sessionID uuid.UUID, companions ...api.Companion) api.Booking {
+	c.T.Helper()
+	hold := c.CreateHold(sessionID, companions...)
+	c.PayOrder(*hold.OrderID)
+	return c.GetBooking(hold.ID)
+}
+
 // ReleaseHold ends a hold.
 func (c *Customer) ReleaseHold(bookingID uuid.UUID) api.Booking {
 	c.T.Helper()

@@ -1,7 +1,6 @@
 package apitest
 
 import (
-	"maps"
 	"net/http"
 	"time"
 
@@ -13,19 +12,16 @@ import (
 // NewSessionBody returns a request for a class at 15.00 GBP with a capacity of 10, parties of up to 4 and
 // a cutoff of 24 hours, after applying overrides. It starts in 48 hours and lasts one hour.
 func (b *Business) NewSessionBody(overrides ...JSON) JSON {
-	body := JSON{
+	body := MergeJSON(JSON{
 		"category":          "class",
 		"title":             "Reformer Pilates",
 		"resourceName":      "Studio 2",
 		"startsAt":          b.Server.Clock.Now().Add(48 * time.Hour),
 		"capacity":          10,
-		"price":             JSON{"amount": 1500, "currency": "GBP"},
+		"price":             GBP(1500),
 		"maxPartySize":      4,
 		"cancelCutoffHours": 24,
-	}
-	for _, override := range overrides {
-		maps.Copy(body, override)
-	}
+	}, overrides...)
 	if startsAt, ok := body["startsAt"].(time.Time); ok && body["endsAt"] == nil {
 		body["endsAt"] = startsAt.Add(time.Hour)
 	}
