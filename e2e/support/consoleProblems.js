@@ -5,6 +5,8 @@ const IGNORED_MESSAGES = [
   /^WebSocket connection to .* failed/,
   // Chromium's software WebGL, on which Skia draws.
   /GL Driver Message|Automatic fallback to software WebGL/,
+  // Screenshots are taken with reduced motion, which Reanimated points out in development.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 /** Appends the page's uncaught errors, console errors and console warnings to `problems`. */
