@@ -1,0 +1,69 @@
+import { openApp, signIn } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+import { createPaymentLink, payWithNewCard } from '../support/checkout';
+import { test } from '../support/fixtures';
+
+/** Signs in as a new user whom `customer` has invited, and returns that user's payment link. */
+async function signInAsCompanion({ page, backend, business, customer }, sessionOverrides) {
+  const companion = await backend.createUser({ name: 'Jo Lindqvist' });
+  const session = await business.createSession({
+    startsAt: business.getTime('18:00', 3),
+    ...sessionOverrides,
+  });
+  const link = await createPaymentLink(customer, session, companion.email);
+  await signIn(page, companion);
+  return link;
+}
+
+async function captureLink(page, path, { text, name }) {
+  await openApp(page, path);
+  await page.getByText(text).waitFor();
+  await captureScreen(page, name);
+}
+
+test('a link that is paid', async ({ page, backend, business, customer }) => {
+  const { path } = await signInAsCompanion({ page, backend, business, customer });
+  await captureLink(page, path, { text: 'invited you', name: 'pay-awaiting' });
+
+  await page.getByRole('button', { name: 'Continue to checkout' }).click();
+  await page.getByText('To pay by card').waitFor();
+  await captureScreen(page, 'pay-checkout');
+
+  await payWithNewCard(page);
+  await page.getByText('You’re in').waitFor();
+  await captureLink(page, path, { text: 'Your place is paid for', name: 'pay-paid' });
+});
+
+test('a link with a long title that expires', async ({ page, backend, business, customer }) => {
+  const title = 'Candlelit Winter Sound Bath with Gongs and Guided Meditation';
+  const { path } = await signInAsCompanion(
+    { page, backend, business, customer },
+    { title, category: 'event' },
+  );
+  await captureLink(page, path, { text: 'invited you', name: 'pay-awaiting-long' });
+
+  await backend.advanceClock({ hours: 24 });
+  await captureLink(page, path, { text: 'This link has expired', name: 'pay-expired' });
+});
+
+test('a link whose booking was cancelled', async ({ page, backend, business, customer }) => {
+  const { bookingId, path } = await signInAsCompanion({ page, backend, business, customer });
+  await customer.http.post(`/bookings/${bookingId}/cancel`, { isRefundExpected: true });
+  await captureLink(page, path, { text: 'This booking was cancelled', name: 'pay-cancelled' });
+});
+
+test('a link for another account, and an unknown link', async ({
+  page,
+  backend,
+  business,
+  customer,
+}) => {
+  const { path } = await createPaymentLink(
+    customer,
+    await business.createSession(),
+    backend.createEmail(),
+  );
+  await signIn(page, customer);
+  await captureLink(page, path, { text: 'Switch account', name: 'pay-wrong-account' });
+  await captureLink(page, '/pay/unknown', { text: 'Go back', name: 'pay-unknown' });
+});
