@@ -13,13 +13,14 @@ import { SelectableRow } from '../SelectableRow';
 export function UnlinkBusinessSheet({ businesses, onClose }) {
   const isOnline = useIsOnline();
   const unlink = useUnlinkBusiness();
-  const [selectedBusiness, setSelectedBusiness] = useState(null);
+  const [selectedId, setSelectedId] = useState(null);
+  const selectedBusiness = businesses.find(({ id }) => id === selectedId);
   const isBlocked =
     Boolean(selectedBusiness?.nextBooking) || unlink.error?.code === 'invalid_state';
 
   function selectBusiness(business) {
     unlink.reset();
-    setSelectedBusiness(business);
+    setSelectedId(business.id);
   }
 
   return (
@@ -29,7 +30,7 @@ export function UnlinkBusinessSheet({ businesses, onClose }) {
       title="Remove a place"
       message="You’ll stop hearing from it. Your wallet there is kept in case you add it again."
       confirmLabel="Remove"
-      onConfirm={() => unlink.mutate(selectedBusiness.id, { onSuccess: onClose })}
+      onConfirm={() => unlink.mutate(selectedId, { onSuccess: onClose })}
       isLoading={unlink.isPending}
       isDisabled={!selectedBusiness || isBlocked || !isOnline}
       error={isBlocked ? null : unlink.error}
@@ -41,7 +42,7 @@ export function UnlinkBusinessSheet({ businesses, onClose }) {
             leading={<BusinessLogo business={business} />}
             title={business.name}
             subtitle={business.town}
-            isSelected={business.id === selectedBusiness?.id}
+            isSelected={business.id === selectedId}
             isDisabled={unlink.isPending}
             onPress={() => selectBusiness(business)}
           />

@@ -27,7 +27,7 @@ export function HomeContent({ home }) {
         <Button label="Schedule" icon="calendar-month-outline" onPress={openSchedule} />
       ) : (
         <EmptyView
-          title="Nothing booked yet"
+          title="Nothing booked"
           message="Pick a time from the schedule, and your check-in code will be right here."
           actionLabel="Schedule"
           onAction={openSchedule}

@@ -1,0 +1,34 @@
+import { enterAuthCode, submitEmail } from '../support/account';
+import { openApp } from '../support/app';
+import { captureState } from '../support/captureState';
+import { test } from '../support/fixtures';
+import { failRequests, makeServerUnreachable, stallRequests } from '../support/network';
+
+test('sign in', async ({ page }) => {
+  await openApp(page);
+  await captureState(page, 'sign-in', 'Send code');
+
+  await submitEmail(page, 'alex@example');
+  await captureState(page, 'sign-in-invalid', 'Enter an email like');
+
+  await makeServerUnreachable(page);
+  await submitEmail(page, 'alex@example.com');
+  await captureState(page, 'sign-in-unreachable', 'Can’t reach Passfold');
+});
+
+test('code', async ({ page, backend }) => {
+  await submitEmail(page, backend.createEmail('alex'));
+  await enterAuthCode(page, '481');
+  await captureState(page, 'code', 'Check your email');
+
+  const releaseRequests = await stallRequests(page, 'POST /auth/verify');
+  await enterAuthCode(page, '481902');
+  await captureState(page, 'code-submitting', 'Signing in');
+
+  await releaseRequests();
+  await captureState(page, 'code-wrong', 'Code didn’t work');
+
+  await failRequests(page, 'POST /auth/verify', { status: 429, code: 'rate_limited' });
+  await enterAuthCode(page, '481903');
+  await captureState(page, 'code-locked', 'Too many attempts');
+});

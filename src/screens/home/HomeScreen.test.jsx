@@ -1,0 +1,131 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createBooking,
+  createChargeRequest,
+  createHome,
+  createSessionSummary,
+  createWaitlistEntry,
+  createWaiverStatus,
+} from '../../../test/factories';
+import { createErrorResponse, NO_RESPONSE } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
+
+const SERVER_ERROR = createErrorResponse(500, 'internal_error');
+
+function renderHome(home, routes) {
+  return renderApp({ routes: { 'GET /home': createHome(home), ...routes } });
+}
+
+describe('the content of Home', () => {
+  it('says how soon the next booking starts', async () => {
+    await renderHome({ upcomingBookings: [createBooking()] });
+
+    expect(await screen.findByText('Up next · in 9 hours')).toBeVisible();
+  });
+
+  it('shows the check-in code without waiting for the server', async () => {
+    await renderHome({ upcomingBookings: [createBooking()] }, { 'GET /bookings/:id': NO_RESPONSE });
+
+    await pressButton('Show code');
+
+    expect(await screen.findByText('K7M2 Q9XA')).toBeVisible();
+  });
+
+  it('offers no code for a booking that has none yet', async () => {
+    await renderHome({ upcomingBookings: [createBooking({ checkinCode: undefined })] });
+
+    expect(await screen.findByRole('button', { name: 'View booking' })).toBeVisible();
+  });
+
+  it('lists three bookings after the next one', async () => {
+    const upcomingBookings = [1, 2, 3, 4, 5].map((number) =>
+      createBooking({
+        id: `booking-${number}`,
+        session: createSessionSummary({ title: `Class ${number}` }),
+      }),
+    );
+    await renderHome({ upcomingBookings });
+
+    expect(await screen.findByText('Class 4')).toBeVisible();
+    expect(screen.queryByText('Class 5')).toBeNull();
+  });
+
+  it('shows a pending charge request', async () => {
+    await renderHome({ chargeRequests: [createChargeRequest()] });
+
+    expect(await screen.findByText('Approve £20.00?')).toBeVisible();
+    expect(screen.getByText('Mat hire · expires in 2 days')).toBeVisible();
+  });
+
+  it('shows an unsigned waiver', async () => {
+    await renderHome({ unsignedWaivers: [createWaiverStatus()] });
+
+    expect(await screen.findByText('Health declaration to sign')).toBeVisible();
+  });
+
+  it('shows the position of a waiting entry', async () => {
+    await renderHome({ waitlistEntries: [createWaitlistEntry({ position: 2 })] });
+
+    expect(await screen.findByText('2nd in line')).toBeVisible();
+  });
+
+  it('shows the countdown of an offer', async () => {
+    const offer = createWaitlistEntry({
+      status: 'offered',
+      offerExpiresAt: '2027-01-14T09:15:00+00:00',
+    });
+    await renderHome({ waitlistEntries: [offer] });
+
+    expect(await screen.findByText(/^1\d:\d\d left$/)).toBeVisible();
+  });
+});
+
+describe('the states of Home', () => {
+  it('shows skeletons while it loads', async () => {
+    await renderApp({ routes: { 'GET /home': NO_RESPONSE } });
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  });
+
+  it('leads to the schedule when nothing is booked', async () => {
+    await renderApp();
+    await screen.findByText('Nothing booked');
+
+    await pressButton('Schedule');
+
+    expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeSelected();
+  });
+
+  it('loads on Retry after an error', async () => {
+    const { server } = await renderApp({ routes: { 'GET /home': SERVER_ERROR } });
+    await screen.findByText('Something went wrong');
+    server.setRoute('GET /home', createHome());
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Nothing booked')).toBeVisible();
+  });
+
+  it('keeps its content with a warning when a refetch fails', async () => {
+    const { server } = await renderHome({ upcomingBookings: [createBooking()] });
+    await screen.findByText('Vinyasa Flow');
+    server.setRoute('GET /home', SERVER_ERROR);
+
+    await server.sendLiveEvent({ type: 'booking', businessId: 'business-1' });
+
+    expect(await screen.findByText(/We couldn’t refresh this/)).toBeVisible();
+    expect(screen.getByText('Vinyasa Flow')).toBeVisible();
+  });
+
+  it('keeps its content with "Last updated" while offline', async () => {
+    const { phone } = await renderHome({ upcomingBookings: [createBooking()] });
+    await screen.findByText('Vinyasa Flow');
+
+    await phone.setIsConnected(false);
+
+    expect(await screen.findByText(/^Last updated/)).toBeVisible();
+    expect(screen.getByText('Vinyasa Flow')).toBeVisible();
+  });
+});
