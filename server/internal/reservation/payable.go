@@ -60,8 +60,10 @@ func Confirm(tx *gorm.DB, scope business.Scope, payable Payable, paidOrder order
 	if err != nil {
 		return err
 	}
-	if err := booking.ScheduleReminders(tx, record.ID, now); err != nil {
-		return err
+	if payer.IsBooker() {
+		if err := booking.ScheduleReminders(tx, record.ID, now); err != nil {
+			return err
+		}
 	}
 	if err := notifyPayment(tx, scope.Business, record, payer, paidOrder, now); err != nil {
 		return err

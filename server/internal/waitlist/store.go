@@ -14,7 +14,7 @@ import (
 
 // Get returns the user's entry, or a NotFound or Forbidden error.
 func Get(db *gorm.DB, scope business.Scope, entryID uuid.UUID) (*Entry, error) {
-	entry, err := database.GetByID[Entry](selectPosition(db).InnerJoins("Session"), "waitlist entry", entryID)
+	entry, err := database.GetByID[Entry](selectEntriesWithPosition(db), "waitlist entry", entryID)
 	if err != nil {
 		return nil, err
 	}
@@ -23,24 +23,24 @@ func Get(db *gorm.DB, scope business.Scope, entryID uuid.UUID) (*Entry, error) {
 
 // ListActive returns the user's active entries at one business, soonest session first.
 func ListActive(db *gorm.DB, scope business.Scope) ([]*Entry, error) {
-	return findActive(selectPosition(db).
+	return findActive(selectEntriesWithPosition(db).
 		Where(`user_id = ? AND "Session".business_id = ?`, scope.UserID, scope.Business.ID).
 		Order(`"Session".starts_at`))
 }
 
 // ListActiveByUser returns the user's active entries at every business.
 func ListActiveByUser(db *gorm.DB, userID uuid.UUID) ([]*Entry, error) {
-	return findActive(db.Where("user_id = ?", userID))
+	return findActive(selectEntries(db).Where("user_id = ?", userID))
 }
 
 // ListQueue returns a session's active entries by position.
 func ListQueue(db *gorm.DB, sessionID uuid.UUID) ([]*Entry, error) {
-	return findActive(db.Where("session_id = ?", sessionID))
+	return findActive(selectEntries(db).Where("session_id = ?", sessionID))
 }
 
 // FindActive returns the user's active entry in a session, or nil.
 func FindActive(db *gorm.DB, sessionID, userID uuid.UUID) (*Entry, error) {
-	entries, err := findActive(db.Where("user_id = ? AND session_id = ?", userID, sessionID))
+	entries, err := findActive(selectEntries(db).Where("user_id = ? AND session_id = ?", userID, sessionID))
 	if err != nil || len(entries) == 0 {
 		return nil, err
 	}
@@ -81,8 +81,13 @@ func Notify(tx *gorm.DB, entry *Entry, messageType notification.Type, title, bod
 	})
 }
 
-func selectPosition(db *gorm.DB) *gorm.DB {
-	return db.Select(`waitlist_entries.*, (
+// selectEntries loads each entry with its session, whose alias is "Session".
+func selectEntries(db *gorm.DB) *gorm.DB {
+	return db.Select("waitlist_entries.*").InnerJoins("Session")
+}
+
+func selectEntriesWithPosition(db *gorm.DB) *gorm.DB {
+	return selectEntries(db).Select(`waitlist_entries.*, (
 		SELECT count(*) FROM waitlist_entries AS queue
 		WHERE queue.session_id = waitlist_entries.session_id AND queue.sequence_no <= waitlist_entries.sequence_no
 			AND queue.status IN ('waiting', 'offered') AND waitlist_entries.status IN ('waiting', 'offered')
@@ -91,9 +96,6 @@ func selectPosition(db *gorm.DB) *gorm.DB {
 
 func findActive(query *gorm.DB) ([]*Entry, error) {
 	var entries []*Entry
-	err := query.InnerJoins("Session").
-		Where("waitlist_entries.status IN ('waiting', 'offered')").
-		Order("sequence_no").
-		Find(&entries).Error
+	err := query.Where("waitlist_entries.status IN ('waiting', 'offered')").Order("sequence_no").Find(&entries).Error
 	return entries, err
 }
