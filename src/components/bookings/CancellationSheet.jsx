@@ -12,7 +12,8 @@ export function CancellationSheet({ booking, onClose }) {
   const cancellation = useCancelBooking(booking);
   const preview = previewQuery.data;
   const verb = booking.isBooker ? 'Cancel' : 'Leave';
-  const isPaymentForfeited = preview?.isRefundable === false && preview.items.length > 0;
+  const isRefundExpected = Boolean(preview?.isRefundable);
+  const isPaymentForfeited = !isRefundExpected && preview?.items.length > 0;
 
   function handleError(error) {
     if (error.code === 'refund_changed') {
@@ -28,10 +29,7 @@ export function CancellationSheet({ booking, onClose }) {
       confirmLabel={isPaymentForfeited ? `${verb} without a refund` : `${verb} booking`}
       cancelLabel="Keep it"
       onConfirm={() =>
-        cancellation.mutate(
-          { isRefundExpected: preview.isRefundable },
-          { onSuccess: onClose, onError: handleError },
-        )
+        cancellation.mutate({ isRefundExpected }, { onSuccess: onClose, onError: handleError })
       }
       isLoading={cancellation.isPending}
       isDisabled={!isOnline || !preview || previewQuery.isFetching}

@@ -27,6 +27,7 @@ export function RescheduleScreen({ navigation, route }) {
   const optionsQuery = useRescheduleOptions(bookingId);
   const reschedule = useRescheduleBooking(bookingId);
   const [selectedSession, setSelectedSession] = useState(null);
+  const selectedSessionId = selectedSession?.id;
   const booking = bookingQuery.data;
   const header = <TitleBar title="Move booking" />;
 
@@ -36,7 +37,7 @@ export function RescheduleScreen({ navigation, route }) {
   }
 
   function submitSelection() {
-    reschedule.mutate(selectedSession.id, {
+    reschedule.mutate(selectedSessionId, {
       onSuccess: () => navigation.popTo('BookingDetail', { bookingId, wasRescheduled: true }),
       onError: () => setSelectedSession(null),
     });
@@ -91,7 +92,7 @@ export function RescheduleScreen({ navigation, route }) {
           <RescheduleOptionRow
             session={session}
             booking={booking}
-            isSelected={session.id === selectedSession?.id}
+            isSelected={session.id === selectedSessionId}
             isDisabled={reschedule.isPending}
             onPress={() => selectSession(session)}
           />
