@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { useAccount } from './useAccount';
 
@@ -11,10 +11,13 @@ export function useNamePrompt(action) {
   const isNameMissing = useAccount().data?.name === '';
   const [deferredArgument, setDeferredArgument] = useState(null);
 
-  const runAction = useCallback(
-    (argument) => (isNameMissing ? setDeferredArgument(argument) : action(argument)),
-    [action, isNameMissing],
-  );
+  function runAction(argument) {
+    if (isNameMissing) {
+      setDeferredArgument(argument);
+    } else {
+      action(argument);
+    }
+  }
 
   function closePrompt() {
     setDeferredArgument(null);

@@ -58,6 +58,7 @@ export function usePartyEditor({ session, companions, onChange }) {
     const companion = { ...companions[index], paysOwn };
     if (paysOwn && !companion.email) {
       openForm(index, companion);
+      form.trigger('email');
     } else {
       saveCompanion(index, companion);
     }

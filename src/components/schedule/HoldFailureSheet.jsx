@@ -16,7 +16,7 @@ export function HoldFailureSheet({ session, error, onOpen, onRetry, onClose }) {
       confirmLabel={isConflict ? 'See your options' : 'Try again'}
       confirmVariant="primary"
       cancelLabel="Back to the schedule"
-      onConfirm={isConflict ? onOpen : onRetry}
+      onConfirm={isConflict ? () => onOpen(session) : onRetry}
       onClose={onClose}
     >
       <RowGroup>

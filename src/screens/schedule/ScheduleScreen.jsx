@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { BusinessHeader } from '../../components/BusinessHeader';
 import { NamePromptSheet } from '../../components/party/NamePromptSheet';
 import { CategoryChips } from '../../components/schedule/CategoryChips';
@@ -19,18 +17,13 @@ export function ScheduleScreen({ navigation }) {
   const { mutate: startCheckout, variables, error, isPending, reset } = useStartCheckout();
   const [bookSession, namePromptProps] = useNamePrompt(startCheckout);
 
-  const openSession = useCallback(
-    (session) =>
-      navigation.navigate('SessionDetail', {
-        sessionId: session.id,
-        date: getSessionDate(session),
-      }),
-    [navigation],
-  );
+  function openSession(session) {
+    navigation.navigate('SessionDetail', { sessionId: session.id, date: getSessionDate(session) });
+  }
 
-  function openFailedSession() {
+  function openFailedSession(session) {
     reset();
-    openSession(variables.session);
+    openSession(session);
   }
 
   return (

@@ -2,13 +2,13 @@ import { describeError } from '../errorMessages';
 
 /** The user's words for each `details.reason` of `invalid_party`. The companion form shares them. */
 export const PARTY_ERROR_MESSAGES = {
-  party_too_large: 'That’s more people than one booking allows. Remove someone to carry on.',
-  name_required: 'Add their name.',
-  email_required: 'Add their email, so that we can send the payment link.',
-  email_invalid: 'Their email doesn’t look right.',
-  email_repeated: 'Someone in your group already has that email.',
-  email_is_booker: 'That’s your own email. Use theirs, or leave it empty.',
-  pays_own_too_late: 'It’s too close to the start for others to pay. Choose “I’ll pay” instead.',
+  party_too_large: 'That’s more people than this booking allows, so remove someone',
+  name_required: 'Add their name',
+  email_required: 'Add their email, so that we can send the payment link',
+  email_invalid: 'Their email doesn’t look right',
+  email_repeated: 'Someone in your group already has that email',
+  email_is_booker: 'That’s your own email, so enter theirs',
+  pays_own_too_late: 'It’s too close to the start for others to pay, so choose “I’ll pay”',
 };
 
 /** `describeError`, but an `invalid_party` error names its cause and the companion concerned. */
