@@ -79,6 +79,17 @@ export const cardFormSchema = z.pipe(
   z.transform(toCardDetails),
 );
 
+/** The empty field that should take the focus because those before it are valid, if any. */
+export function findNextFieldName({ number, expiry, cvc }) {
+  if (!numberSchema.safeParse(number).success) {
+    return undefined;
+  }
+  if (!expiry) {
+    return 'expiry';
+  }
+  return !cvc && expirySchema.safeParse(expiry).success ? 'cvc' : undefined;
+}
+
 /** Returns `{name, message}` for each form field that the gateway's `error` refers to. */
 export function listGatewayFieldErrors(error) {
   return Object.keys(error?.details ?? {}).flatMap(

@@ -1,9 +1,16 @@
-import { cardFormSchema, formatCardNumber, formatExpiryDate, formatSecurityCode } from './cardForm';
+import {
+  cardFormSchema,
+  findNextFieldName,
+  formatCardNumber,
+  formatExpiryDate,
+  formatSecurityCode,
+} from './cardForm';
 
 const VALID_VALUES = { number: '4242 4242 4242 4242', expiry: '08/45', cvc: '123', saveCard: true };
 
 function getFirstIssue(values) {
-  const { path, message } = cardFormSchema.safeParse({ ...VALID_VALUES, ...values }).error.issues[0];
+  const { path, message } = cardFormSchema.safeParse({ ...VALID_VALUES, ...values }).error
+    .issues[0];
   return { field: path[0], message };
 }
 
@@ -75,5 +82,16 @@ describe('cardFormSchema', () => {
     const actual = getFirstIssue({ number: '3782 822463 10005', cvc: '123' });
 
     expect(actual).toEqual({ field: 'cvc', message: 'Check the code' });
+  });
+});
+
+describe('findNextFieldName', () => {
+  it.each([
+    [undefined, { number: '4242 4242', expiry: '' }],
+    ['expiry', { expiry: '' }],
+    [undefined, { expiry: '08/4', cvc: '' }],
+    ['cvc', { cvc: '' }],
+  ])('returns %p for %j', (expected, values) => {
+    expect(findNextFieldName({ ...VALID_VALUES, ...values })).toBe(expected);
   });
 });

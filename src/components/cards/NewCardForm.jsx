@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { spacing } from '../../theme';
 import {
   cardFormSchema,
   findCardBrand,
+  findNextFieldName,
   formatCardNumber,
   formatExpiryDate,
   formatSecurityCode,
@@ -30,9 +32,17 @@ export function NewCardForm({ onSubmit }) {
     defaultValues: { number: '', expiry: '', cvc: '', saveCard: false },
     mode: 'onTouched',
   });
-  const brand = findCardBrand(useWatch({ control, name: 'number' }));
+  const values = useWatch({ control });
+  const brand = findCardBrand(values.number);
+  const nextFieldName = findNextFieldName(values);
   const { field: saveCardField } = useController({ control, name: 'saveCard' });
   const shortFieldStyle = { flexGrow: 1, flexBasis: MIN_SHORT_FIELD_WIDTH * fontScale };
+
+  useEffect(() => {
+    if (nextFieldName) {
+      setFocus(nextFieldName);
+    }
+  }, [nextFieldName, setFocus]);
 
   function showFieldErrors(error) {
     listGatewayFieldErrors(error).forEach(({ name, message }) => setError(name, { message }));
