@@ -1,0 +1,174 @@
+package visits_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"passfold/server/api"
+	"passfold/server/test/apitest"
+)
+
+func deleteAccount(customer *apitest.Customer) {
+	customer.Delete("/account").RequireStatus(http.StatusNoContent)
+}
+
+// listTablesContaining searches every column of every table for text.
+func listTablesContaining(t *testing.T, server *apitest.Server, text string) []string {
+	t.Helper()
+	db := server.App.DB.WithContext(t.Context())
+	tableNames, err := db.Migrator().GetTables()
+	require.NoError(t, err)
+	var matchingTableNames []string
+	for _, tableName := range tableNames {
+		var rowCount int64
+		require.NoError(t, db.Table(tableName+" AS candidate").Where("strpos(candidate::text, ?) > 0", text).Count(&rowCount).Error)
+		if rowCount > 0 {
+			matchingTableNames = append(matchingTableNames, tableName)
+		}
+	}
+	return matchingTableNames
+}
+
+func TestDeletionLeavesNoPersonalDataInAnyTable(t *testing.T) {
+	t.Parallel()
+	studio, friend := startStudio(t)
+	customer := studio.CreateNamedCustomer("Zadie Quill", "zadie@example.com")
+	customer.Patch("/account", apitest.JSON{"phone": "07700 900123"}).RequireStatus(http.StatusOK)
+	pushToken := customer.RegisterDevice()
+	customer.BookSession(studio.CreateSession().ID)
+	friend.BookSession(studio.CreateSession().ID, customer.ToSelfPayingCompanion())
+	customer.SignWaiver(studio.CreateWaiver(), kneeAnswers)
+	require.NotEmpty(t, listTablesContaining(t, studio.Server, "Left knee"))
+
+	deleteAccount(customer)
+	studio.Server.RunDueJobs()
+
+	for _, personalText := range []string{"Zadie Quill", "zadie@example.com", "07700 900123", "Left knee", pushToken} {
+		assert.Empty(t, listTablesContaining(t, studio.Server, personalText), personalText)
+	}
+}
+
+func TestDeletionRemovesSignatureImages(t *testing.T) {
+	t.Parallel()
+	studio, customer := startStudio(t)
+	customer.SignWaiver(studio.CreateWaiver())
+	require.Len(t, studio.Server.ListFileKeys(), 1)
+
+	deleteAccount(customer)
+
+	assert.Empty(t, studio.Server.ListFileKeys())
+}
+
+func TestDeletionRemovesSavedCards(t *testing.T) {
+	t.Parallel()
+	studio, customer := startStudio(t)
+	customer.PayOrder(*customer.CreateHold(studio.CreateSession().ID).OrderID, apitest.JSON{"saveCard": true})
+	require.Contains(t, listTablesContaining(t, studio.Server, customer.User.ID.String()), "saved_cards")
+
+	deleteAccount(customer)
+
+	assert.NotContains(t, listTablesContaining(t, studio.Server, customer.User.ID.String()), "saved_cards")
+}
+
+func TestDeletionRevokesTokensOfOtherPhones(t *testing.T) {
+	t.Parallel()
+	studio, customer := startStudio(t)
+	otherPhone := studio.Server.SignIn(customer.User.Email)
+
+	deleteAccount(customer)
+
+	otherPhone.Get("/account").RequireError(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestDeletedEmailSignsInToEmptyAccount(t *testing.T) {
+	t.Parallel()
+	studio, customer := startStudio(t)
+	deleteAccount(customer)
+
+	user := studio.Server.SignIn(customer.User.Email)
+
+	assert.NotEqual(t, customer.User.ID, user.ID)
+	assert.Empty(t, apitest.Get[api.BusinessList](user, "/businesses").Items)
+}
+
+func TestDeletionRefundsBookingBeforeCutoff(t *testing.T) {
+	t.Parallel()
+	studio, customer := startStudio(t)
+	booking := customer.BookSession(studio.CreateSession().ID)
+
+	deleteAccount(customer)
+
+	assert.EqualValues(t, 1500, studio.Server.ListIntents(*booking.OrderID)[0].RefundedAmount)
+}
+
+func TestDeletionRefundsNothingAfterCutoff(t *testing.T) {
+	t.Parallel()
+	studio, customer := startStudio(t)
+	booking := customer.BookSession(studio.CreateSession().ID)
+	studio.Server.AdvanceClockTo(booking.CancelCutoffAt)
+
+	deleteAccount(customer)
+
+	assert.Zero(t, studio.Server.ListIntents(*booking.OrderID)[0].RefundedAmount)
+}
+
+func TestDeletionFreesCapacityAtEveryBusiness(t *testing.T) {
+	t.Parallel()
+	studio, customer := startStudio(t)
+	club := studio.Server.CreateBusiness()
+	booking := customer.BookSession(studio.CreateSession().ID)
+	hold := club.LinkUser(customer.User).CreateHold(club.CreateSession().ID)
+
+	deleteAccount(customer)
+
+	assert.Equal(t, 10, studio.GetSession(booking.SessionID).RemainingCapacity)
+	assert.Equal(t, 10, club.GetSession(hold.SessionID).RemainingCapacity)
+}
+
+func TestDeletionLeavesOtherUsersParty(t *testing.T) {
+	t.Parallel()
+	studio, customer := startStudio(t)
+	booking := studio.CreateCustomer().BookSession(studio.CreateSession().ID, customer.ToGuest())
+
+	deleteAccount(customer)
+
+	assert.Equal(t, 1, studio.GetSession(booking.SessionID).BookedCount)
+}
+
+func TestDeletionLeavesWaitlist(t *testing.T) {
+	t.Parallel()
+	studio, customer := startStudio(t)
+	session, nextCustomer := createFullSession(studio), studio.CreateCustomer()
+	customer.JoinWaitlist(session.ID, 1)
+	nextEntry := nextCustomer.JoinWaitlist(session.ID, 1)
+
+	deleteAccount(customer)
+
+	assert.Equal(t, 1, nextCustomer.GetWaitlistEntry(nextEntry.ID).Position)
+}
+
+func TestDeletionDeclinesPendingChargeRequest(t *testing.T) {
+	t.Parallel()
+	studio, customer := startStudio(t)
+	studio.CreateChargeRequest(customer)
+
+	deleteAccount(customer)
+
+	actual := apitest.Get[api.ChargeRequestList](studio, "/staff/charge-requests").Items[0]
+	assert.Equal(t, api.ChargeRequestStatusDeclined, actual.Status)
+}
+
+func TestDeletionKeepsLedgerEntriesWithoutCustomer(t *testing.T) {
+	t.Parallel()
+	studio, customer := startStudio(t)
+	studio.AddCredit(customer, 2000)
+
+	deleteAccount(customer)
+
+	actual := apitest.Get[api.LedgerEntryList](studio, "/staff/ledger-entries").Items
+	require.Len(t, actual, 1)
+	assert.Nil(t, actual[0].CustomerID)
+}
