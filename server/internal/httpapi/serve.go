@@ -33,6 +33,7 @@ func Serve(ctx context.Context, listener net.Listener, handler http.Handler) err
 	case err := <-serveErrors:
 		return err
 	case <-ctx.Done():
+		slog.InfoContext(ctx, "API stopping")
 		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
 		return server.Shutdown(shutdownCtx)

@@ -5,7 +5,6 @@ package httpapi
 import (
 	"github.com/jonboulle/clockwork"
 
-	"passfold/server/api"
 	"passfold/server/internal/auth"
 	"passfold/server/internal/business"
 	"passfold/server/internal/database"
@@ -15,9 +14,6 @@ import (
 
 // Server has one handler method for each operation of openapi.yaml.
 type Server struct {
-	// StrictServerInterface is nil. It stands in for the operations that have no handler yet.
-	api.StrictServerInterface
-
 	DB      *database.DB
 	Clock   clockwork.Clock
 	Storage *filestorage.Client

@@ -3,10 +3,10 @@
 package faults_test
 
 import (
-	"net"
 	"net/http"
 	"net/http/httptest"
 	"os"
+	"path/filepath"
 	"strconv"
 	"strings"
 	"sync/atomic"
@@ -32,6 +32,7 @@ type deployment struct {
 	gateway *apitest.Client
 
 	environment                             []string
+	redisSocketPath                         string
 	redisProcess, apiProcess, workerProcess *process
 	// afterConfirm runs when the gateway has charged a card and has not yet answered.
 	afterConfirm atomic.Pointer[func()]
@@ -46,24 +47,27 @@ func startDeployment(t *testing.T) *deployment {
 	t.Cleanup(gatewayServer.Close)
 	d.gateway = apitest.NewClient(t, gatewayServer.URL)
 
-	redisAddress := findFreeAddress(t)
-	redisHost, redisPort, err := net.SplitHostPort(redisAddress)
-	require.NoError(t, err)
-	d.redisProcess = startProcess(t, redisAddress, nil,
-		"redis-server", "--bind", redisHost, "--port", redisPort, "--save", "", "--dir", t.TempDir())
+	// A port chosen in advance could be taken by another program, so Redis uses a Unix socket and
+	// the API reports the port that it was given.
+	d.redisSocketPath = filepath.Join(filepath.Dir(binaryPath), "redis.sock")
+	d.redisProcess = startProcess(t, `(?i)ready to accept connections`, nil,
+		"redis-server", "--port", "0", "--unixsocket", d.redisSocketPath, "--save", "", "--dir", t.TempDir())
+	d.environment = d.buildEnvironment()
+	d.apiProcess = startProcess(t, `"API started","address":"(.+)"`, d.environment, binaryPath, "serve")
+	d.workerProcess = startProcess(t, `"worker started"`, d.environment, binaryPath, "worker")
 
-	apiAddress := findFreeAddress(t)
-	d.environment = d.buildEnvironment(apiAddress, redisAddress)
-	d.apiProcess = startProcess(t, apiAddress, d.environment, binaryPath, "serve")
-	d.workerProcess = startProcess(t, "", d.environment, binaryPath, "worker")
-
-	d.server.Anonymous = apitest.NewClient(t, "http://"+apiAddress)
+	d.server.Anonymous = apitest.NewClient(t, "http://"+d.getAPIAddress())
 	d.studio = d.server.CreateBusiness()
 	return d
 }
 
+// getAPIAddress returns another address after each restart.
+func (d *deployment) getAPIAddress() string {
+	return d.apiProcess.readyMatch[1]
+}
+
 // buildEnvironment overrides every address that the developer's own environment might set.
-func (d *deployment) buildEnvironment(apiAddress, redisAddress string) []string {
+func (d *deployment) buildEnvironment() []string {
 	smtp, s3 := d.server.Fakes.SMTP.GetClientConfig(), d.server.Fakes.S3.GetClientConfig()
 	return append(os.Environ(),
 		"DATABASE_URL="+localdb.GetURL(),
@@ -71,11 +75,11 @@ func (d *deployment) buildEnvironment(apiAddress, redisAddress string) []string 
 		"DATABASE_MAX_CONNECTIONS=4",
 		// dropDatabaseConnections finds this deployment's connections by their application name.
 		"PGAPPNAME="+d.server.Schema.Name,
-		"REDIS_URL=redis://"+redisAddress,
-		"HTTP_ADDR="+apiAddress,
-		"PUBLIC_URL=http://"+apiAddress,
+		"REDIS_URL=unix://"+d.redisSocketPath,
+		"HTTP_ADDR=127.0.0.1:0",
+		"PUBLIC_URL=https://api.passfold.example",
 		"TOKEN_SECRET="+string(d.server.App.TokenSecret),
-		"LOG_LEVEL=warn",
+		"LOG_LEVEL=info",
 		"RATE_LIMIT_PER_MINUTE=0",
 		"SMTP_HOST="+smtp.Host,
 		"SMTP_PORT="+strconv.Itoa(smtp.Port),

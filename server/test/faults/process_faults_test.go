@@ -4,6 +4,7 @@ package faults_test
 
 import (
 	"net/http"
+	"strings"
 	"syscall"
 	"testing"
 	"time"
@@ -22,7 +23,8 @@ func TestCrashAfterGatewayApprovalEndsWithOneChargeAndConfirmedBooking(t *testin
 	customer := d.studio.CreateCustomer()
 	hold := customer.CreateHold(d.studio.CreateSession().ID)
 	payment := customer.PreparePayment(*hold.OrderID, d.gateway.NewCard(fakegateway.ApprovedVisa))
-	d.signalAPIAfterConfirm(syscall.SIGKILL)
+	crashingProcess := d.apiProcess.command.Process
+	d.afterConfirm.Store(new(func() { assert.NoError(t, crashingProcess.Kill()) }))
 	_, err := customer.TrySend(http.MethodPost, "/orders/"+hold.OrderID.String()+"/pay", payment)
 	require.Error(t, err)
 	require.EqualValues(t, 1, d.countRows("orders", "status = 'pending'"))
@@ -31,6 +33,7 @@ func TestCrashAfterGatewayApprovalEndsWithOneChargeAndConfirmedBooking(t *testin
 	d.workerProcess.start()
 
 	waitUntil(t, "the worker completes the order", func() bool { return d.countRows("orders", "status = 'paid'") == 1 })
+	customer.BaseURL = "http://" + d.getAPIAddress()
 	assert.Equal(t, api.BookingStatusConfirmed, customer.GetBooking(hold.ID).Status)
 	assert.Equal(t, []apitest.Intent{{Status: "succeeded", Amount: 1500}}, d.listIntents(*hold.OrderID))
 }
@@ -39,20 +42,15 @@ func TestShutdownCompletesPaymentInProgress(t *testing.T) {
 	d := startDeployment(t)
 	customer := d.studio.CreateCustomer()
 	hold := customer.CreateHold(d.studio.CreateSession().ID)
-	d.signalAPIAfterConfirm(syscall.SIGTERM)
+	d.afterConfirm.Store(new(func() {
+		assert.NoError(t, d.apiProcess.command.Process.Signal(syscall.SIGTERM))
+		isStopping := func() bool { return strings.Contains(readOutput(d.apiProcess.outputPath), "API stopping") }
+		assert.Eventually(t, isStopping, recoveryTimeout, pollInterval)
+	}))
 
 	customer.PayOrder(*hold.OrderID, d.gateway.NewCard(fakegateway.ApprovedVisa))
 
 	assert.NoError(t, d.apiProcess.command.Wait())
-}
-
-// signalAPIAfterConfirm withholds the gateway's approval until signal has stopped the API's listener.
-func (d *deployment) signalAPIAfterConfirm(signal syscall.Signal) {
-	apiProcess := d.apiProcess.command.Process
-	d.afterConfirm.Store(new(func() {
-		assert.NoError(d.t, apiProcess.Signal(signal))
-		assert.Eventually(d.t, func() bool { return !isListening(d.apiProcess.listenAddress) }, recoveryTimeout, pollInterval)
-	}))
 }
 
 func TestRestartedWorkerHandlesDeadlineThatPassedMeanwhile(t *testing.T) {

@@ -3,9 +3,10 @@
 package faults_test
 
 import (
-	"bytes"
-	"net"
+	"os"
 	"os/exec"
+	"path/filepath"
+	"regexp"
 	"testing"
 	"time"
 
@@ -22,56 +23,58 @@ type process struct {
 	t           *testing.T
 	args        []string
 	environment []string
-	// listenAddress, when set, is where start waits for the process to accept connections.
-	listenAddress string
+	// readyPattern matches the log line after which the process does its work.
+	readyPattern *regexp.Regexp
 
-	command *exec.Cmd
-	output  bytes.Buffer
+	command    *exec.Cmd
+	outputPath string
+	// readyMatch holds the submatches of readyPattern from the latest start.
+	readyMatch []string
 }
 
-// startProcess kills the process when the test ends, and shows its output if the test failed.
-func startProcess(t *testing.T, listenAddress string, environment []string, args ...string) *process {
+func startProcess(t *testing.T, readyPattern string, environment []string, args ...string) *process {
 	t.Helper()
-	child := &process{t: t, args: args, environment: environment, listenAddress: listenAddress}
-	t.Cleanup(func() {
-		child.kill()
-		if t.Failed() {
-			t.Logf("output of %v:\n%s", args, child.output.String())
-		}
-	})
+	child := &process{t: t, args: args, environment: environment, readyPattern: regexp.MustCompile(readyPattern)}
 	child.start()
 	return child
 }
 
+// start returns once the process is ready. When the test ends, the process is killed, and its
+// output is shown if the test failed.
 func (p *process) start() {
 	p.t.Helper()
+	outputFile, err := os.Create(filepath.Join(p.t.TempDir(), "output.log"))
+	require.NoError(p.t, err)
+	defer outputFile.Close()
+	p.outputPath = outputFile.Name()
+
 	p.command = exec.Command(p.args[0], p.args[1:]...)
-	p.command.Env, p.command.Stdout, p.command.Stderr = p.environment, &p.output, &p.output
+	p.command.Env, p.command.Stdout, p.command.Stderr = p.environment, outputFile, outputFile
 	require.NoError(p.t, p.command.Start())
-	if p.listenAddress != "" {
-		waitUntil(p.t, "the process listens on "+p.listenAddress, func() bool { return isListening(p.listenAddress) })
-	}
+	p.t.Cleanup(func() {
+		p.kill()
+		if p.t.Failed() {
+			p.t.Logf("output of %v:\n%s", p.args, readOutput(outputFile.Name()))
+		}
+	})
+	waitUntil(p.t, "the process logs "+p.readyPattern.String(), func() bool {
+		p.readyMatch = p.readyPattern.FindStringSubmatch(readOutput(p.outputPath))
+		return p.readyMatch != nil
+	})
 }
 
-// kill sends SIGKILL. It does nothing to a process that is not running.
+// kill sends SIGKILL. It does nothing to a process that has ended.
 func (p *process) kill() {
-	if p.command.Process != nil {
-		_ = p.command.Process.Kill()
-		_ = p.command.Wait()
+	_ = p.command.Process.Kill()
+	_ = p.command.Wait()
+}
+
+func readOutput(outputPath string) string {
+	output, err := os.ReadFile(outputPath)
+	if err != nil {
+		return err.Error()
 	}
-}
-
-func isListening(address string) bool {
-	conn, err := net.Dial("tcp", address)
-	return err == nil && conn.Close() == nil
-}
-
-func findFreeAddress(t *testing.T) string {
-	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	return listener.Addr().String()
+	return string(output)
 }
 
 // waitUntil polls in the test's goroutine, unlike require.Eventually, so isMet can use require.

@@ -19,7 +19,7 @@ func TestRedisFlushLosesNoQueuedEmail(t *testing.T) {
 	d.server.Fakes.SMTP.SetUnavailable(true)
 	d.bookByCard(customer)
 	d.waitForOutboxRetry()
-	redisClient := redis.NewClient(&redis.Options{Addr: d.redisProcess.listenAddress})
+	redisClient := redis.NewClient(&redis.Options{Network: "unix", Addr: d.redisSocketPath})
 	defer redisClient.Close()
 
 	require.NoError(t, redisClient.FlushAll(t.Context()).Err())
