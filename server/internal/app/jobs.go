@@ -30,7 +30,7 @@ func (a *App) addOutboxHandlers(handlers ...outbox.Handler) {
 
 // addInfrastructureJobs comes last, so that RunDueJobs also delivers what the other jobs queue.
 func (a *App) addInfrastructureJobs() {
-	deliverer := &notification.Deliverer{DB: a.DB, Clock: a.Clock, Mailer: a.Mailer, Push: a.Push}
+	deliverer := &notification.Deliverer{DB: a.DB, Mailer: a.Mailer, Push: a.Push}
 	a.addOutboxHandlers(deliverer.NewOutboxHandlers()...)
 	a.addOutboxHandlers(a.Storage.NewDeletionHandler())
 

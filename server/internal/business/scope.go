@@ -73,6 +73,9 @@ func LoadScope(db *gorm.DB, businessID, userID uuid.UUID) (Scope, error) {
 		WHERE businesses.id = ? AND users.id = ?`,
 		businessID, userID,
 	).Take(&scope).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Scope{}, apperror.New(apperror.NotFound, "business %s does not exist", businessID)
+	}
 	return scope, err
 }
 

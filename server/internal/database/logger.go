@@ -2,6 +2,7 @@ package database
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -32,5 +33,11 @@ func newQueryLogger() logger.Interface {
 type slogWriter struct{}
 
 func (slogWriter) Printf(format string, args ...any) {
+	for _, arg := range args {
+		// A query that ends because its client has disconnected is not a fault.
+		if err, ok := arg.(error); ok && errors.Is(err, context.Canceled) {
+			return
+		}
+	}
 	slog.Warn("slow or failed query", "detail", fmt.Sprintf(format, args...))
 }

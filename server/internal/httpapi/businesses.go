@@ -7,15 +7,11 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"passfold/server/api"
-	"passfold/server/internal/auth"
 	"passfold/server/internal/business"
-	"passfold/server/internal/database"
 	"passfold/server/internal/money"
 	"passfold/server/internal/publicurl"
-	"passfold/server/internal/reservation"
 )
 
 // logoCacheControl can be long, because each upload changes logoUrl.
@@ -70,13 +66,7 @@ func (s *Server) searchBusinesses(
 func (s *Server) LinkBusiness(
 	ctx context.Context, request api.LinkBusinessRequestObject,
 ) (api.LinkBusinessResponseObject, error) {
-	userID := getUser(ctx).ID
-	scope, err := database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (business.Scope, error) {
-		if err := auth.LockUser(tx, userID); err != nil {
-			return business.Scope{}, err
-		}
-		return business.Link(tx, request.ID, userID, s.Clock.Now())
-	})
+	scope, err := s.Accounts.LinkBusiness(ctx, request.ID, getUser(ctx).ID)
 	if err != nil {
 		return nil, err
 	}
@@ -86,23 +76,7 @@ func (s *Server) LinkBusiness(
 func (s *Server) UnlinkBusiness(
 	ctx context.Context, request api.UnlinkBusinessRequestObject,
 ) (api.UnlinkBusinessResponseObject, error) {
-	userID := getUser(ctx).ID
-	return api.UnlinkBusiness204Response{}, s.DB.Transact(ctx, func(tx *gorm.DB) error {
-		if err := auth.LockUser(tx, userID); err != nil {
-			return err
-		}
-		if _, err := business.Get(tx, request.ID); err != nil {
-			return err
-		}
-		scope, err := business.LoadScope(tx, request.ID, userID)
-		if err != nil {
-			return err
-		}
-		if err := reservation.RequireNoneUpcoming(tx, scope, s.Clock.Now()); err != nil {
-			return err
-		}
-		return business.Unlink(tx, request.ID, userID)
-	})
+	return api.UnlinkBusiness204Response{}, s.Accounts.UnlinkBusiness(ctx, request.ID, getUser(ctx).ID)
 }
 
 func (s *Server) GetBusinessLogo(

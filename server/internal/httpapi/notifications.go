@@ -3,11 +3,7 @@ package httpapi
 import (
 	"context"
 
-	"gorm.io/gorm"
-
 	"passfold/server/api"
-	"passfold/server/internal/auth"
-	"passfold/server/internal/booking"
 	"passfold/server/internal/notification"
 	"passfold/server/internal/push"
 )
@@ -66,15 +62,7 @@ func (s *Server) UpdateNotificationPrefs(
 		ChargeRequests:    request.Body.ChargeRequests,
 		ReminderLeadHours: request.Body.ReminderLeadHours,
 	}
-	return api.UpdateNotificationPrefs200JSONResponse(*request.Body), s.DB.Transact(ctx, func(tx *gorm.DB) error {
-		if err := auth.LockUser(tx, prefs.UserID); err != nil {
-			return err
-		}
-		if err := notification.SavePrefs(tx, prefs); err != nil {
-			return err
-		}
-		return booking.ScheduleUserReminders(tx, prefs.UserID, s.Clock.Now())
-	})
+	return api.UpdateNotificationPrefs200JSONResponse(*request.Body), s.Accounts.UpdateNotificationPrefs(ctx, prefs)
 }
 
 func (s *Server) RegisterDevice(

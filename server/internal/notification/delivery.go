@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
 	"passfold/server/internal/database"
@@ -21,8 +20,9 @@ const (
 	notificationEmailKind outbox.Kind = "notification_email"
 	pushKind              outbox.Kind = "push"
 
-	// pushRetryPeriod is how long a failing push message is retried. The inbox keeps the notification.
-	pushRetryPeriod = 24 * time.Hour
+	// A message this late is of no use, and the inbox still has the notification.
+	emailRetryPeriod = 72 * time.Hour
+	pushRetryPeriod  = 24 * time.Hour
 )
 
 type pushPayload struct {
@@ -40,7 +40,6 @@ type addressedNotification struct {
 // Deliverer sends the emails and push messages that Send and SendEmail queue.
 type Deliverer struct {
 	DB     *database.DB
-	Clock  clockwork.Clock
 	Mailer *mail.Client
 	Push   push.Service
 }
@@ -48,9 +47,9 @@ type Deliverer struct {
 // NewOutboxHandlers returns a handler for each kind of message that this package queues.
 func (d *Deliverer) NewOutboxHandlers() []outbox.Handler {
 	return []outbox.Handler{
-		outbox.NewHandler(directEmailKind, d.deliverEmail),
-		outbox.NewHandler(notificationEmailKind, d.deliverNotificationEmail),
-		outbox.NewHandler(pushKind, d.deliverPush),
+		outbox.NewHandler(directEmailKind, d.deliverEmail).WithRetryPeriod(emailRetryPeriod),
+		outbox.NewHandler(notificationEmailKind, d.deliverNotificationEmail).WithRetryPeriod(emailRetryPeriod),
+		outbox.NewHandler(pushKind, d.deliverPush).WithRetryPeriod(pushRetryPeriod),
 	}
 }
 
@@ -89,12 +88,8 @@ func (d *Deliverer) deliverPush(ctx context.Context, payload pushPayload) error 
 	}
 
 	err = d.Push.Send(ctx, newPushMessage(notification.Notification, device))
-	switch {
-	case errors.Is(err, push.ErrTokenRejected):
+	if errors.Is(err, push.ErrTokenRejected) {
 		return db.Delete(&device).Error
-	case err != nil && d.Clock.Since(notification.CreatedAt) >= pushRetryPeriod:
-		slog.WarnContext(ctx, "push message discarded", "notificationId", notification.ID, "error", err)
-		return nil
 	}
 	return err
 }

@@ -75,8 +75,12 @@ func (d *Dispatcher) attemptDelivery(ctx context.Context, handler Handler, claim
 	if err == nil {
 		return row.Delete(&message{}).Error
 	}
-	slog.WarnContext(ctx, "outbox delivery failed",
-		"kind", claimed.Kind, "messageId", claimed.ID, "attemptCount", claimed.AttemptCount, "error", err)
+	logger := slog.With("kind", claimed.Kind, "messageId", claimed.ID, "attemptCount", claimed.AttemptCount, "error", err)
+	if handler.retryPeriod > 0 && d.Clock.Since(claimed.CreatedAt) >= handler.retryPeriod {
+		logger.ErrorContext(ctx, "outbox message discarded after its retry period")
+		return row.Delete(&message{}).Error
+	}
+	logger.WarnContext(ctx, "outbox delivery failed")
 	retryDelay := firstRetryDelay << min(claimed.AttemptCount-1, maxBackoffExponent)
 	return row.Update("next_attempt_at", d.Clock.Now().Add(retryDelay)).Error
 }

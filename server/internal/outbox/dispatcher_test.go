@@ -20,6 +20,8 @@ const testKind outbox.Kind = "test"
 
 var startTime = time.Date(2027, time.March, 1, 9, 0, 0, 0, time.UTC)
 
+var failingHandler = outbox.NewHandler(testKind, func(context.Context, int) error { return errors.New("service is down") })
+
 func TestMain(m *testing.M) {
 	testdb.RunTests(m)
 }
@@ -80,6 +82,26 @@ func TestRetryDelayDoubles(t *testing.T) {
 	}
 
 	assert.Equal(t, []float64{0, 1, 3, 7, 15}, attemptSeconds)
+}
+
+func TestFailingMessageIsKeptWithoutRetryPeriod(t *testing.T) {
+	dispatcher, clock := newDispatcher(t, 1)
+	clock.Advance(365 * 24 * time.Hour)
+
+	require.NoError(t, dispatcher.DeliverDue(t.Context(), failingHandler))
+
+	clock.Advance(time.Second)
+	assert.Equal(t, []int{0}, deliverPayloads(t, dispatcher, testKind))
+}
+
+func TestFailingMessageIsDiscardedAfterRetryPeriod(t *testing.T) {
+	dispatcher, clock := newDispatcher(t, 1)
+	clock.Advance(time.Hour)
+
+	require.NoError(t, dispatcher.DeliverDue(t.Context(), failingHandler.WithRetryPeriod(time.Hour)))
+
+	clock.Advance(time.Hour)
+	assert.Empty(t, deliverPayloads(t, dispatcher, testKind))
 }
 
 func TestMessageOfStalledWorkerIsRedeliveredAfterLease(t *testing.T) {

@@ -49,10 +49,12 @@ func Enqueue(tx *gorm.DB, kind Kind, payload any, now time.Time) error {
 type Handler struct {
 	Kind    Kind
 	deliver func(ctx context.Context, encodedPayload string) error
+	// retryPeriod is zero for a kind that is never given up.
+	retryPeriod time.Duration
 }
 
 // NewHandler returns a Handler that calls deliver outside any transaction. deliver must be safe to
-// repeat. After an error it is retried until it returns nil, so it returns nil when it gives up.
+// repeat. After an error it is retried until it returns nil.
 func NewHandler[Payload any](kind Kind, deliver func(context.Context, Payload) error) Handler {
 	return Handler{Kind: kind, deliver: func(ctx context.Context, encodedPayload string) error {
 		var payload Payload
@@ -61,4 +63,10 @@ func NewHandler[Payload any](kind Kind, deliver func(context.Context, Payload) e
 		}
 		return deliver(ctx, payload)
 	}}
+}
+
+// WithRetryPeriod returns a copy of the handler that discards a failed message older than period.
+func (h Handler) WithRetryPeriod(period time.Duration) Handler {
+	h.retryPeriod = period
+	return h
 }

@@ -109,3 +109,9 @@ func (c *Client) RegisterDevice() string {
 	c.Post("/devices", JSON{"platform": "ios", "pushToken": pushToken}).RequireStatus(http.StatusNoContent)
 	return pushToken
 }
+
+// UploadLogo sends content as the business's logo.
+func (b *Business) UploadLogo(content []byte) *Response {
+	b.T.Helper()
+	return b.WithHeader("Content-Type", "image/png").Put("/staff/business/logo", content)
+}

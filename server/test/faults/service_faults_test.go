@@ -70,7 +70,7 @@ func TestReplacedLogoIsDeletedAfterS3Outage(t *testing.T) {
 	d := startDeployment(t)
 	d.workerProcess.kill()
 	for range 2 {
-		d.studio.UploadLogo(apitest.EncodeBlankPNG(t, 8)).RequireStatus(http.StatusOK)
+		d.studio.UploadLogo(d.studio.NewPNG(8, 8)).RequireStatus(http.StatusOK)
 	}
 	d.server.Fakes.S3.SetUnavailable(true)
 	d.workerProcess.start()

@@ -28,9 +28,7 @@ func unlinkCustomer(customer *apitest.Customer) {
 }
 
 func bookSessionStartingIn(customer *apitest.Customer, delay time.Duration) api.Booking {
-	hold := customer.CreateHold(customer.Business.CreateSession(apitest.JSON{"startsAt": apitest.StartTime.Add(delay)}).ID)
-	customer.PayOrder(*hold.OrderID)
-	return hold
+	return customer.BookSession(customer.Business.CreateSession(apitest.JSON{"startsAt": apitest.StartTime.Add(delay)}).ID)
 }
 
 func listBusinessNames(user *apitest.User, path string) []string {

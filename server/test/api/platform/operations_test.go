@@ -12,14 +12,9 @@ import (
 
 	"passfold/server/api"
 	"passfold/server/test/apitest"
-	"passfold/server/test/testdb"
 )
 
 const waiverAnswer = "Asthma"
-
-var waiverContent = apitest.JSON{"title": "Health", "body": "Tell us about your health.", "fields": []apitest.JSON{
-	{"key": "conditions", "label": "Conditions", "type": "text", "required": true},
-}}
 
 // records is one customer with one record of every kind, for the tests that call every operation.
 type records struct {
@@ -51,8 +46,8 @@ func createRecords(t *testing.T) *records {
 	booking := customer.GetBooking(hold.ID)
 	fullSession := studio.CreateSession(apitest.JSON{"capacity": 1, "maxPartySize": 1})
 	studio.CreateCustomer().CreateHold(fullSession.ID)
-	waiver := apitest.Decode[api.Waiver](studio.Post("/staff/waivers", waiverContent), http.StatusCreated)
-	customer.Post("/waivers/"+waiver.ID.String()+"/sign", newSignatureBody(t)).RequireStatus(http.StatusCreated)
+	waiver := studio.CreateWaiver()
+	customer.SignWaiver(waiver)
 	studio.AddCredit(customer, 5000)
 
 	return &records{
@@ -77,14 +72,6 @@ func createRecords(t *testing.T) *records {
 	}
 }
 
-func newSignatureBody(t testdb.TB) apitest.JSON {
-	return apitest.JSON{
-		"version":      1,
-		"answers":      apitest.JSON{"conditions": waiverAnswer},
-		"signaturePng": apitest.EncodeBlankPNG(t, 8),
-	}
-}
-
 // buildBodies returns a body that passes validation for each operation that takes one.
 func (r *records) buildBodies() map[string]any {
 	sessionID, customerID := r.idsByCollection["unbooked-sessions"], r.customer.CustomerID
@@ -106,17 +93,19 @@ func (r *records) buildBodies() map[string]any {
 		"claimWaitlistOffer":      apitest.JSON{"companions": companions},
 		"addVoucher":              apitest.JSON{"code": r.voucherCode},
 		"approveChargeRequest":    apitest.JSON{"cardToken": "card-token"},
-		"signWaiver":              newSignatureBody(r.studio.T),
 		"checkIn":                 apitest.JSON{"bookingId": r.idsByCollection["bookings"]},
 		"updateBusiness":          apitest.JSON{"name": "Studio", "timezone": "Europe/London", "offerHoldMin": 15},
-		"uploadBusinessLogo":      apitest.EncodeBlankPNG(r.studio.T, 8),
+		"uploadBusinessLogo":      r.studio.NewPNG(8, 8),
 		"createSession":           r.studio.NewSessionBody(apitest.JSON{"memberPrice": apitest.GBP(1000)}),
 		"updateSession":           r.studio.NewSessionBody(),
 		"checkInByCode":           apitest.JSON{"code": r.checkinCode},
 		"createCustomer":          apitest.JSON{"email": "grace@example.com", "name": "Grace", "memberTier": "Gold"},
 		"createLedgerEntry":       apitest.JSON{"customerId": customerID, "kind": "points", "delta": 5, "reason": "Gift"},
-		"createWaiver":            waiverContent,
-		"reviseWaiver":            waiverContent,
+		"createWaiver":            apitest.NewWaiverBody(),
+		"reviseWaiver":            apitest.NewWaiverBody(),
+		"signWaiver": apitest.JSON{
+			"version": 1, "answers": apitest.JSON{"injuries": waiverAnswer}, "signaturePng": r.studio.NewPNG(8, 8),
+		},
 		"issueEntitlement": apitest.JSON{
 			"customerId": customerID, "type": "pack", "name": "Pack", "coversCompanions": false,
 			"creditsTotal": 5, "creditsLeft": 5, "categories": []string{"class"}, "validTo": tomorrow,

@@ -67,9 +67,10 @@ func TestRotatingStaffKeyRevokesPreviousKey(t *testing.T) {
 func TestUploadedLogoIsPublicAtLogoURL(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	logo := apitest.EncodeBlankPNG(t, 8)
+	studio := server.CreateBusiness()
+	logo := studio.NewPNG(8, 8)
 
-	updated := apitest.Decode[api.Business](server.CreateBusiness().UploadLogo(logo), http.StatusOK)
+	updated := apitest.Decode[api.Business](studio.UploadLogo(logo), http.StatusOK)
 
 	response := server.Anonymous.Get(*updated.LogoURL)
 	assert.Equal(t, logo, response.Body)
@@ -80,10 +81,10 @@ func TestReplacingLogoDeletesPreviousFile(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	studio := server.CreateBusiness()
-	studio.UploadLogo(apitest.EncodeBlankPNG(t, 8)).RequireStatus(http.StatusOK)
+	studio.UploadLogo(studio.NewPNG(8, 8)).RequireStatus(http.StatusOK)
 	previousKeys := server.ListFileKeys()
 
-	studio.UploadLogo(apitest.EncodeBlankPNG(t, 16)).RequireStatus(http.StatusOK)
+	studio.UploadLogo(studio.NewPNG(16, 8)).RequireStatus(http.StatusOK)
 
 	assert.Len(t, server.ListFileKeys(), 1)
 	assert.NotEqual(t, previousKeys, server.ListFileKeys())
@@ -93,7 +94,7 @@ func TestLogoUploadRefusesOtherFormatsAndLargeImages(t *testing.T) {
 	t.Parallel()
 	studio := apitest.NewServer(t).CreateBusiness()
 
-	for _, content := range [][]byte{{}, []byte(`<svg xmlns="http://www.w3.org/2000/svg"/>`), apitest.EncodeBlankPNG(t, 2049)} {
+	for _, content := range [][]byte{{}, []byte(`<svg xmlns="http://www.w3.org/2000/svg"/>`), studio.NewPNG(2049, 8)} {
 		studio.UploadLogo(content).RequireInvalidFields("body")
 	}
 }
@@ -104,7 +105,7 @@ func TestLogoUploadDuringStorageOutageChangesNothing(t *testing.T) {
 	studio := server.CreateBusiness()
 	server.Fakes.S3.SetUnavailable(true)
 
-	studio.UploadLogo(apitest.EncodeBlankPNG(t, 8)).RequireError(http.StatusServiceUnavailable, "service_unavailable")
+	studio.UploadLogo(studio.NewPNG(8, 8)).RequireError(http.StatusServiceUnavailable, "service_unavailable")
 
 	assert.Nil(t, apitest.Get[api.Business](studio, "/staff/business").LogoURL)
 }
