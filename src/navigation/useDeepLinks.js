@@ -12,9 +12,15 @@ export function useDeepLinks() {
   useEffect(() => links.onOpen(openUrl), [links]);
 }
 
+/** Returns the route of the first payment link in `text`, if there is one. */
+export function findPaymentLinkRoute(text) {
+  const token = text.match(PAYMENT_LINK_PATTERN)?.[1];
+  return token && { name: 'Pay', params: { token } };
+}
+
 function openUrl(url) {
-  const token = url.match(PAYMENT_LINK_PATTERN)?.[1];
-  if (token) {
-    requestNavigation({ route: { name: 'Pay', params: { token } } });
+  const route = findPaymentLinkRoute(url);
+  if (route) {
+    requestNavigation({ route });
   }
 }
