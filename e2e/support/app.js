@@ -25,3 +25,14 @@ export function getPhoneCalls(page) {
 export function setPhonePermissions(page, permissions) {
   return page.evaluate((values) => window.passfoldDev.setPermissions(values), permissions);
 }
+
+/** Resolves when the next WebSocket to the API has received its `ready` event. */
+export function waitForLiveConnection(page) {
+  return new Promise((resolve) => {
+    page.on('websocket', (socket) => {
+      if (socket.url().endsWith('/ws')) {
+        socket.once('framereceived', resolve);
+      }
+    });
+  });
+}

@@ -15,14 +15,20 @@ const ANDROID_CHANNEL_ID = 'bookings';
 export const push = {
   /** @returns {Promise<PushPermission>} */
   async getPermission() {
-    return (await Notifications.getPermissionsAsync()).status;
+    // Android 13 and later report a `status` of `denied` before the user has been asked.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) {
+      return 'granted';
+    }
+    return canAskAgain ? 'undetermined' : 'denied';
   },
 
   /** @returns {Promise<PushPermission>} */
   async requestPermission() {
     // Android shows the system prompt only after a channel exists.
     await createAndroidChannel();
-    return (await Notifications.requestPermissionsAsync()).status;
+    const { granted } = await Notifications.requestPermissionsAsync();
+    return granted ? 'granted' : 'denied';
   },
 
   /** @returns {Promise<{platform: 'ios' | 'android', pushToken: string}>} */

@@ -29,6 +29,12 @@ export function PushPermissionPrompt({ reason }) {
   const isDismissed = usePushPromptStore((state) => state.isDismissed);
   const { title, message } = TEXTS_BY_REASON[reason];
 
+  function handleAccept() {
+    // Android allows a second system prompt after a denial, which would bring this card back.
+    dismissPushPrompt();
+    request();
+  }
+
   if (status !== 'undetermined' || isDismissed) {
     return null;
   }
@@ -55,7 +61,7 @@ export function PushPermissionPrompt({ reason }) {
           label="Notify me"
           variant="tonal"
           size="small"
-          onPress={request}
+          onPress={handleAccept}
           style={styles.action}
         />
       </View>

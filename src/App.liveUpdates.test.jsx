@@ -1,0 +1,98 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createChargeRequest,
+  createHome,
+  createScheduleDay,
+  createSession,
+} from '../test/factories';
+import { renderApp } from '../test/renderApp';
+import { SessionPrice } from './components/schedule/SessionPrice';
+
+// Each row of the schedule renders one price, so its calls show which rows rendered.
+jest.mock('./components/schedule/SessionPrice', () => ({ SessionPrice: jest.fn() }));
+
+const AVAILABILITY_EVENT = {
+  type: 'availability',
+  sessionId: 'session-1',
+  revision: 2,
+  remainingCapacity: 3,
+  bookedCount: 9,
+};
+
+async function renderSchedule() {
+  const app = await renderApp({
+    tab: 'Schedule',
+    routes: {
+      'GET /schedule-days': { items: [createScheduleDay()] },
+      'GET /sessions': {
+        items: [createSession(), createSession({ id: 'session-2', title: 'Hot Yoga' })],
+      },
+    },
+  });
+  await screen.findByText('Hot Yoga');
+  return app;
+}
+
+it('shows new availability without a request', async () => {
+  const { server } = await renderSchedule();
+
+  await server.sendLiveEvent(AVAILABILITY_EVENT);
+
+  expect(await screen.findByText('3 left')).toBeOnTheScreen();
+  expect(server.getRequests('GET /sessions')).toHaveLength(1);
+});
+
+it('renders only the row whose availability changed', async () => {
+  const { server } = await renderSchedule();
+  SessionPrice.mockClear();
+
+  await server.sendLiveEvent(AVAILABILITY_EVENT);
+  await screen.findByText('3 left');
+
+  expect(SessionPrice.mock.calls.map(([{ session }]) => session.id)).toEqual(['session-1']);
+});
+
+it('reloads the schedule when a session changes', async () => {
+  const { server } = await renderSchedule();
+  server.setRoute('GET /sessions', { items: [createSession({ title: 'Slow Flow' })] });
+
+  await server.sendLiveEvent({ type: 'schedule' });
+
+  expect(await screen.findByText('Slow Flow')).toBeOnTheScreen();
+});
+
+it.each(['charge_request', 'ready'])('reloads Home after a %s event', async (type) => {
+  const { server } = await renderApp();
+  server.setRoute('GET /home', createHome({ chargeRequests: [createChargeRequest()] }));
+
+  await server.sendLiveEvent({ type });
+
+  expect(await screen.findByText('Approve £20.00?')).toBeOnTheScreen();
+});
+
+it('disconnects in the background', async () => {
+  const { server, phone } = await renderApp();
+
+  await phone.setIsForeground(false);
+
+  expect(server.getOpenSockets()).toHaveLength(0);
+});
+
+it('reconnects in the foreground', async () => {
+  const { server, phone } = await renderApp();
+  await phone.setIsForeground(false);
+
+  await phone.setIsForeground(true);
+
+  await waitFor(() => expect(server.getOpenSockets()).toHaveLength(1));
+});
+
+it('goes offline when the connection drops and the server does not answer', async () => {
+  const { server } = await renderApp();
+  server.setIsReachable(false);
+
+  await server.closeSockets();
+
+  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+});
