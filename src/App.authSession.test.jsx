@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import {
   createAuthSession,
@@ -32,7 +32,7 @@ async function signIn(server, user) {
   server.setRoute('POST /auth/verify', createAuthSession({ user }));
   await userEvent.paste(await screen.findByLabelText('Email'), user.email);
   await pressButton('Send code');
-  await userEvent.paste(await screen.findByLabelText('6-digit code'), '123456');
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
 }
 
 it('shows the stored Home after a restart without a request', async () => {

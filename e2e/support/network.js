@@ -7,6 +7,8 @@ import { API_PORT } from './addresses';
  * @returns {Promise<() => Promise<void>>} Lets the held requests through and stops holding.
  */
 export async function stallRequests(page, pattern) {
+  await page.addInitScript(disableRequestTimeout);
+  await page.evaluate(disableRequestTimeout);
   const heldRoutes = [];
   const stopIntercepting = await interceptRequests(page, pattern, (route) =>
     heldRoutes.push(route),
@@ -47,6 +49,11 @@ export function goOffline(page) {
 
 export function goOnline(page) {
   return page.context().setOffline(false);
+}
+
+/** Runs in the page. Capturing a loading state can take longer than the app waits for a response. */
+function disableRequestTimeout() {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
 }
 
 async function interceptRequests(page, pattern, handleRoute) {
