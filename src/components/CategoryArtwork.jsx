@@ -20,6 +20,7 @@ export function CategoryArtwork({ category }) {
         height="100%"
         viewBox="10 -370 400 1000"
         preserveAspectRatio="xMaxYMid slice"
+        style={StyleSheet.absoluteFill}
       >
         <Shapes />
       </Svg>

@@ -52,13 +52,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   disabled: { opacity: 0.4 },
   badge: {
     position: 'absolute',
-    top: 8,
-    right: 9,
-    width: 12,
-    height: 12,
+    top: -2,
+    right: -2,
+    width: 15,
+    height: 15,
     borderRadius: radius.chip,
     borderWidth: 2,
-    borderColor: colors.surface,
+    borderColor: colors.background,
     backgroundColor: colors.accent,
   },
 }));

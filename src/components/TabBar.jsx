@@ -56,8 +56,8 @@ export function TabBar({ state, navigation }) {
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   bar: {
     position: 'absolute',
-    left: spacing.s,
-    right: spacing.s,
+    left: '3%',
+    right: '3%',
     flexDirection: 'row',
     height: sizes.tabBarHeight,
     paddingHorizontal: spacing.xs,
@@ -65,6 +65,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.tabBar,
     ...shadows.floating,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: {
+    flexGrow: 1,
+    minWidth: sizes.minTouchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   label: { fontSize: 11 },
 }));

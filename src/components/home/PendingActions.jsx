@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatTimeUntil } from '../../utils/duration';
-import { joinDetails } from '../../utils/text';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { WaitlistEntryRow } from '../waitlist/WaitlistEntryRow';
@@ -25,7 +24,7 @@ export function PendingActions({ offers, chargeRequests, unsignedWaivers }) {
           icon="credit-card-clock-outline"
           tone="accent"
           title={`Approve ${formatMoney(amount)}?`}
-          subtitle={joinDetails(reason, `expires ${formatTimeUntil(expiresAt, now)}`)}
+          subtitle={`${reason}\nExpires ${formatTimeUntil(expiresAt, now)}`}
           onPress={() => navigation.navigate('ChargeRequest', { chargeRequestId: id })}
         />
       ))}
