@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, sizes, spacing } from '../theme';
+import { HeroStatusBar } from './HeroStatusBar';
 import { ScreenScrollView } from './ScreenScrollView';
 
 /**
@@ -28,7 +28,8 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const handleScroll = ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0);
 
   return (
     <KeyboardAvoidingView
@@ -37,16 +38,22 @@ export function Screen({
       keyboardVerticalOffset={footer ? Math.min(0, spacing.m - insets.bottom) : 0}
       style={[styles.screen, !hero && { paddingTop: insets.top + spacing.s }]}
     >
-      {hero && isFocused && <StatusBar style="light" />}
       {header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (
-        <ScreenScrollView hero={hero} hasFooter={Boolean(footer)} {...scrollViewProps}>
+        <ScreenScrollView
+          hero={hero}
+          hasFooter={Boolean(footer)}
+          onScroll={hero ? handleScroll : undefined}
+          scrollEventThrottle={16}
+          {...scrollViewProps}
+        >
           {children}
         </ScreenScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}
       {footer}
+      {hero && <HeroStatusBar isScrolled={isScrolled} />}
     </KeyboardAvoidingView>
   );
 }

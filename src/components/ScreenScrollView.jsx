@@ -24,6 +24,8 @@ export function ScreenScrollView({
 
   return (
     <ScrollView
+      // Lets a hardware keyboard scroll content that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
       contentContainerStyle={styles.container}

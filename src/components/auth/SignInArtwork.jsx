@@ -18,7 +18,7 @@ const CARDS = [
     time: 'Sat 10:00',
     title: 'Padel · Court 2',
     left: 58,
-    top: 68,
+    top: 78,
     rotate: '3deg',
   },
   {
@@ -26,7 +26,7 @@ const CARDS = [
     time: 'Thu 18:00',
     title: 'Reformer Pilates',
     left: 18,
-    top: 128,
+    top: 144,
     rotate: '-2deg',
   },
 ];
@@ -56,7 +56,7 @@ export function SignInArtwork() {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  artwork: { alignSelf: 'center', width: 308, height: 232 },
+  artwork: { alignSelf: 'center', width: 308, height: 246 },
   card: {
     position: 'absolute',
     width: 250,

@@ -9,11 +9,12 @@ import { SignInArtwork } from './SignInArtwork';
 
 // On a shorter window the artwork would push the form out of view.
 const MIN_WINDOW_HEIGHT_FOR_ARTWORK = 780;
+const MIN_WINDOW_WIDTH_FOR_FULL_TAGLINE = 350;
 
 /** The navy top of Sign in: the logo, the artwork and the tagline. */
 export function SignInHero() {
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
 
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
@@ -26,7 +27,11 @@ export function SignInHero() {
       </View>
       {height >= MIN_WINDOW_HEIGHT_FOR_ARTWORK && <SignInArtwork />}
       <View style={styles.tagline}>
-        <Text variant="display" color="onBrand">
+        <Text
+          variant="display"
+          color="onBrand"
+          style={width < MIN_WINDOW_WIDTH_FOR_FULL_TAGLINE && styles.smallTagline}
+        >
           {'Every place you go.\nOne login.'}
         </Text>
         <Text color="onBrandSecondary">Book, pay and check in from one app.</Text>
@@ -47,5 +52,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  smallTagline: { fontSize: 26, lineHeight: 34 },
   tagline: { gap: spacing.xxs },
 });
