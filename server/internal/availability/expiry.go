@@ -43,7 +43,7 @@ func expireSessions(ctx context.Context, db *database.DB, sessions []schedule.Se
 
 // expireDue ends what is due, and rebuilds NextExpiryAt from what remains.
 func (s *LockedSession) expireDue(tx *gorm.DB, now time.Time) error {
-	overdueBookings, err := booking.LockOverdue(tx, s.ID, now)
+	overdueBookings, err := booking.LockOverdue(tx, s.Session, now)
 	if err != nil {
 		return err
 	}
@@ -56,7 +56,7 @@ func (s *LockedSession) expireDue(tx *gorm.DB, now time.Time) error {
 		return err
 	}
 
-	entries, err := waitlist.ListQueue(tx, s.ID)
+	entries, err := waitlist.ListQueue(tx, s.Session)
 	if err != nil {
 		return err
 	}

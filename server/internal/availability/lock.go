@@ -50,8 +50,8 @@ func LockBooking(
 	if err != nil {
 		return nil, nil, err
 	}
-	record, err := booking.Lock(tx, owner, bookingID)
-	if err == nil && record.SessionID != sessionID {
+	record, err := booking.LockInSession(tx, session.Session, bookingID)
+	if err == nil && record == nil {
 		// The booking was rescheduled while this transaction waited for the lock.
 		return LockBooking(tx, owner, bookingID, now)
 	}

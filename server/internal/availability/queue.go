@@ -68,7 +68,7 @@ func (s *LockedSession) SupersedeEntry(tx *gorm.DB, userID, bookingID uuid.UUID)
 // advanceQueue makes an offer to every waiting party that fits, by position, and tells the others
 // when their position may have changed.
 func (s *LockedSession) advanceQueue(tx *gorm.DB, now time.Time) error {
-	entries, err := waitlist.ListQueue(tx, s.ID)
+	entries, err := waitlist.ListQueue(tx, s.Session)
 	if err != nil {
 		return err
 	}

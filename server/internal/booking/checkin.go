@@ -30,7 +30,7 @@ func (b *Booking) getCheckinEnd() time.Time {
 
 // LockByCheckinCode is Lock for a code as staff type it. Another business's code is NotFound.
 func LockByCheckinCode(tx *gorm.DB, owner business.Business, code string) (*Booking, error) {
-	query := lockBookings(tx).Where("checkin_code = ? AND business_id = ?", shortcode.Normalize(code), owner.ID)
+	query := lockWithSession(tx).Where("checkin_code = ? AND business_id = ?", shortcode.Normalize(code), owner.ID)
 	return takeBooking(query, "no booking has this code")
 }
 

@@ -42,7 +42,7 @@ func ListUnstarted(db *gorm.DB, userID uuid.UUID, now time.Time) ([]*Booking, er
 
 // LockUnstarted is ListUnstarted with row locks.
 func LockUnstarted(tx *gorm.DB, userID uuid.UUID, now time.Time) ([]*Booking, error) {
-	return findBookings(filterUnstarted(lockBookings(tx), userID, now))
+	return findBookings(filterUnstarted(lockWithSession(tx), userID, now))
 }
 
 // ListForStaff returns a page of bookings, most recently confirmed first.

@@ -39,7 +39,8 @@ func NotifyParty(tx *gorm.DB, booking *Booking, notice Notice, now time.Time) er
 // Notify sends notice to one participant. A companion who was asked to pay and has never been linked
 // to the business has no inbox for it, and gets an email.
 func Notify(tx *gorm.DB, booking *Booking, recipient *Participant, notice Notice, now time.Time) error {
-	if recipient.UserID == nil {
+	// A deleted user has no email either.
+	if recipient.Email == "" {
 		return nil
 	}
 	if recipient.PaymentToken != nil && recipient.OrderID == nil {

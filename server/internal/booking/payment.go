@@ -2,6 +2,7 @@ package booking
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -80,12 +81,9 @@ func (b *Booking) RequirePayable(payer *Participant, now time.Time) error {
 	if payer.IsAwaitingPayment() && now.Before(*b.PaymentDueAt) {
 		return nil
 	}
-	if !payer.IsActive() {
-		switch reason := *payer.CancellationReason; reason {
-		case CancelledByBooker, CancelledByBusiness, CompanionLeft:
-			return apperror.New(apperror.BookingCancelled, "booking %s has cancellationReason %s", b.ID, reason)
-		case HoldExpired, HoldReleased, CompanionExpired:
-		}
+	cancellationReasons := []CancellationReason{CancelledByBooker, CancelledByBusiness, CompanionLeft}
+	if reason := payer.CancellationReason; reason != nil && slices.Contains(cancellationReasons, *reason) {
+		return apperror.New(apperror.BookingCancelled, "booking %s has cancellationReason %s", b.ID, *reason)
 	}
 	return apperror.New(apperror.HoldExpired, "booking %s no longer awaits this payment", b.ID)
 }

@@ -29,11 +29,6 @@ func GetForParticipant(db *gorm.DB, scope business.Scope, bookingID uuid.UUID) (
 	return booking, err
 }
 
-// Lock is Get with a row lock. A change that affects capacity uses availability.LockBooking instead.
-func Lock(tx *gorm.DB, owner business.Business, bookingID uuid.UUID) (*Booking, error) {
-	return getOwned(lockBookings(tx), owner, bookingID)
-}
-
 // GetSessionID returns the id of a booking's session, or a NotFound error.
 func GetSessionID(db *gorm.DB, bookingID uuid.UUID) (uuid.UUID, error) {
 	booking, err := database.GetByID[Booking](db.Select("session_id"), "booking", bookingID)
@@ -44,16 +39,6 @@ func GetSessionID(db *gorm.DB, bookingID uuid.UUID) (uuid.UUID, error) {
 func GetByPaymentToken(db *gorm.DB, token string) (*Booking, error) {
 	query := selectBookings(db).Where("bookings.id = (SELECT booking_id FROM participants WHERE payment_token = ?)", token)
 	return takeBooking(query, "no payment link has this token")
-}
-
-// LockBySession returns a session's bookings and holds that are not cancelled.
-func LockBySession(tx *gorm.DB, sessionID uuid.UUID) ([]*Booking, error) {
-	return findBookings(lockBookings(tx).Where("session_id = ? AND status <> 'cancelled'", sessionID))
-}
-
-// LockOverdue returns a session's bookings and holds whose PaymentDueAt has passed.
-func LockOverdue(tx *gorm.DB, sessionID uuid.UUID, now time.Time) ([]*Booking, error) {
-	return findBookings(lockBookings(tx).Where("session_id = ? AND payment_due_at <= ?", sessionID, now))
 }
 
 // FindNextPaymentDeadline returns the earliest PaymentDueAt in a session, or nil.
@@ -117,11 +102,6 @@ func publishChange(tx *gorm.DB, booking *Booking) {
 // selectBookings loads each booking with its participants and its session, whose alias is "Session".
 func selectBookings(db *gorm.DB) *gorm.DB {
 	return preloadParticipants(db).InnerJoins("Session")
-}
-
-// lockBookings reads the session in a later statement, which sees any change that the lock waited for.
-func lockBookings(tx *gorm.DB) *gorm.DB {
-	return preloadParticipants(tx).Preload("Session").Clauses(database.RowLock).Order("bookings.id")
 }
 
 func preloadParticipants(db *gorm.DB) *gorm.DB {

@@ -42,10 +42,6 @@ func (s *Service) UpdateSession(
 			return err
 		}
 		session.Session = updated
-		// Bookings and entries are read together with the session's row, so it is written first.
-		if err := schedule.Save(tx, &session.Session); err != nil {
-			return err
-		}
 
 		if change := findSessionChange(owner, previous, updated.Details); change != nil {
 			if err := change.applyToBookings(tx, session, now); err != nil {
@@ -91,7 +87,7 @@ func findSessionChange(owner business.Business, previous, current schedule.Detai
 }
 
 func (c sessionChange) applyToBookings(tx *gorm.DB, session *availability.LockedSession, now time.Time) error {
-	bookings, err := booking.LockBySession(tx, session.ID)
+	bookings, err := booking.LockUncancelled(tx, session.Session)
 	if err != nil {
 		return err
 	}
@@ -116,7 +112,7 @@ func (c sessionChange) applyToBookings(tx *gorm.DB, session *availability.Locked
 }
 
 func (c sessionChange) applyToWaitlist(tx *gorm.DB, session *availability.LockedSession, now time.Time) error {
-	entries, err := waitlist.ListQueue(tx, session.ID)
+	entries, err := waitlist.ListQueue(tx, session.Session)
 	if err != nil {
 		return err
 	}

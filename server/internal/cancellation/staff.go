@@ -19,7 +19,9 @@ import (
 
 // CancelBookingAsStaff cancels one booking and restores it in full, whatever the time.
 // A repeat changes nothing.
-func (s *Service) CancelBookingAsStaff(ctx context.Context, owner business.Business, bookingID uuid.UUID) (*booking.Booking, error) {
+func (s *Service) CancelBookingAsStaff(
+	ctx context.Context, owner business.Business, bookingID uuid.UUID,
+) (*booking.Booking, error) {
 	return database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (*booking.Booking, error) {
 		now := s.Clock.Now()
 		session, record, err := availability.LockBooking(tx, owner, bookingID, now)
@@ -41,7 +43,7 @@ func (s *Service) CancelSession(ctx context.Context, owner business.Business, se
 		if err := closeWaitlist(tx, session, now); err != nil {
 			return err
 		}
-		bookings, err := booking.LockBySession(tx, sessionID)
+		bookings, err := booking.LockUncancelled(tx, session.Session)
 		if err != nil {
 			return err
 		}
@@ -69,7 +71,7 @@ func (s *Service) changeSession(
 }
 
 func closeWaitlist(tx *gorm.DB, session *availability.LockedSession, now time.Time) error {
-	entries, err := waitlist.ListQueue(tx, session.ID)
+	entries, err := waitlist.ListQueue(tx, session.Session)
 	if err != nil {
 		return err
 	}

@@ -95,7 +95,8 @@ func (s *Server) listBookingSummaries(ctx context.Context, userID uuid.UUID) ([]
 	if err != nil {
 		return nil, err
 	}
-	businessesByID, err := business.FindByIDs(db, mapSlice(records, func(record *booking.Booking) uuid.UUID { return record.BusinessID }))
+	businessIDs := mapSlice(records, func(record *booking.Booking) uuid.UUID { return record.BusinessID })
+	businessesByID, err := business.FindByIDs(db, businessIDs)
 	if err != nil {
 		return nil, err
 	}

@@ -53,7 +53,9 @@ func (s *Server) CancelStaffBooking(
 }
 
 // toStaffBookings maps bookings with the booker's customer id and every participant's waiver status.
-func (s *Server) toStaffBookings(ctx context.Context, owner business.Business, records []*booking.Booking) ([]api.Booking, error) {
+func (s *Server) toStaffBookings(
+	ctx context.Context, owner business.Business, records []*booking.Booking,
+) ([]api.Booking, error) {
 	db := s.DB.WithContext(ctx)
 	waiverStatuses, err := waiver.ListStatuses(db, listWaiverIDs(records), listParticipantUserIDs(records))
 	if err != nil {

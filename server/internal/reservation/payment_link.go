@@ -90,7 +90,9 @@ func (s *Service) AcceptPaymentLink(ctx context.Context, link PaymentLink, userI
 	})
 }
 
-func addPayer(tx *gorm.DB, scope business.Scope, session *availability.LockedSession, record *booking.Booking, now time.Time) error {
+func addPayer(
+	tx *gorm.DB, scope business.Scope, session *availability.LockedSession, record *booking.Booking, now time.Time,
+) error {
 	companion := record.FindUser(scope.UserID)
 	if err := record.RequirePayable(companion, now); err != nil {
 		return err

@@ -13,12 +13,6 @@ import (
 	"passfold/server/internal/waiver"
 )
 
-// The years in which a session can take place.
-const (
-	minYear = 2000
-	maxYear = 2200
-)
-
 // Create publishes a session.
 func Create(tx *gorm.DB, owner business.Business, details Details) (Session, error) {
 	details, err := normalizeDetails(tx, owner.ID, details)
@@ -80,14 +74,8 @@ func normalizeDetails(db *gorm.DB, businessID uuid.UUID, details Details) (Detai
 	if details.WaiverIDs == nil {
 		details.WaiverIDs = []uuid.UUID{}
 	}
-
-	switch {
-	case !details.EndsAt.After(details.StartsAt):
+	if !details.EndsAt.After(details.StartsAt) {
 		return Details{}, apperror.NewInvalidField("endsAt", "must be after startsAt")
-	case details.StartsAt.Year() < minYear:
-		return Details{}, apperror.NewInvalidField("startsAt", "must be in the year %d or later", minYear)
-	case details.EndsAt.Year() > maxYear:
-		return Details{}, apperror.NewInvalidField("endsAt", "must be in the year %d or earlier", maxYear)
 	}
 	return details, waiver.RequireInBusiness(db, businessID, details.WaiverIDs)
 }

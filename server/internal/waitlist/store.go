@@ -10,6 +10,7 @@ import (
 	"passfold/server/internal/database"
 	"passfold/server/internal/notification"
 	"passfold/server/internal/realtime"
+	"passfold/server/internal/schedule"
 )
 
 // Get returns the user's entry, or a NotFound or Forbidden error.
@@ -34,8 +35,12 @@ func ListActiveByUser(db *gorm.DB, userID uuid.UUID) ([]*Entry, error) {
 }
 
 // ListQueue returns a session's active entries by position.
-func ListQueue(db *gorm.DB, sessionID uuid.UUID) ([]*Entry, error) {
-	return findActive(selectEntries(db).Where("session_id = ?", sessionID))
+func ListQueue(db *gorm.DB, session schedule.Session) ([]*Entry, error) {
+	entries, err := findActive(db.Where("session_id = ?", session.ID))
+	for _, entry := range entries {
+		entry.Session = session
+	}
+	return entries, err
 }
 
 // FindActive returns the user's active entry in a session, or nil.
