@@ -1,4 +1,3 @@
-import { waitForLiveConnection } from './support/app';
 import { expect, test } from './support/fixtures';
 
 function pressButton(page, name) {
@@ -18,7 +17,11 @@ test('the dev panel shows a sign-in code', async ({ page, backend }) => {
 });
 
 test('a test login receives a charge request from the dev panel', async ({ page }) => {
-  await Promise.all([waitForLiveConnection(page), pressButton(page, /^Sam/)]);
+  await pressButton(page, /^Alex/);
+  await page
+    .getByRole('button', { name: /Harbour Studio/ })
+    .first()
+    .click();
 
   await pressButton(page, 'Dev tools');
   await pressButton(page, 'Request a charge to credit');

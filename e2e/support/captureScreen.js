@@ -10,6 +10,7 @@ const VARIANTS = [
 ];
 
 const MAX_CAPTURE_COUNT = 6;
+const HIDE_FAST_REFRESH_CSS = '.__expo_fast_refresh { display: none !important; }';
 
 /**
  * Saves the screen as `screenshots/<name>-<scheme>-<size>.png` in light and dark at both sizes. A
@@ -30,7 +31,11 @@ export async function captureScreen(page, name) {
 async function saveStableScreenshot(page, path) {
   let previousPicture;
   for (let count = 0; count < MAX_CAPTURE_COUNT; count += 1) {
-    const picture = await page.screenshot({ path, animations: 'disabled' });
+    const picture = await page.screenshot({
+      path,
+      animations: 'disabled',
+      style: HIDE_FAST_REFRESH_CSS,
+    });
     if (previousPicture?.equals(picture)) {
       return;
     }

@@ -10,7 +10,7 @@ import { Text } from '../Text';
 
 const TEXTS_BY_REASON = {
   booking: {
-    title: 'Want a reminder?',
+    title: 'Get reminders on this phone?',
     message: 'We’ll tell you before it starts, and if anything changes.',
   },
   waitlist: {
