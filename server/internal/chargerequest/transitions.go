@@ -67,7 +67,8 @@ func DeclineAllPending(tx *gorm.DB, userID uuid.UUID) error {
 // ExpireDue ends the pending requests whose deadline has passed.
 func ExpireDue(ctx context.Context, db *database.DB, now time.Time) error {
 	var dueIDs []uuid.UUID
-	err := db.WithContext(ctx).Model(&ChargeRequest{}).Where("status = 'pending' AND expires_at <= ?", now).Pluck("id", &dueIDs).Error
+	err := db.WithContext(ctx).Model(&ChargeRequest{}).
+		Where("status = 'pending' AND expires_at <= ?", now).Pluck("id", &dueIDs).Error
 	if err != nil {
 		return err
 	}

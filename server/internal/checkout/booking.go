@@ -29,8 +29,11 @@ func loadBookingPurchase(
 		found.refundedOrderIDs = []uuid.UUID{*payable.AdvanceOrderID}
 	}
 	found.fulfil = func(paid *order.Order) error {
-		if err := reservation.Confirm(tx, scope, payable, *paid, now); err != nil || payable.AdvanceOrderID == nil {
+		if err := reservation.Confirm(tx, scope, payable, *paid, now); err != nil {
 			return err
+		}
+		if payable.AdvanceOrderID == nil {
+			return nil
 		}
 		return refundAdvance(tx, scope.Business, *payable.AdvanceOrderID, payable.Basket.Items[0].ParticipantID, now)
 	}
@@ -56,7 +59,7 @@ func refundAdvance(tx *gorm.DB, seller business.Business, advanceOrderID, partic
 		BusinessID: seller.ID,
 		Type:       notification.TypeConfirmation,
 		Title:      names[participantID] + " paid their share",
-		Body:       fmt.Sprintf("We’re returning what you paid for them at %s: %s.", advance.Title, refunds.Describe(seller.Currency)),
+		Body:       fmt.Sprintf("You had covered it for %s, so we’re returning %s.", advance.Title, refunds.Describe(seller.Currency)),
 		BookingID:  advance.BookingID,
 	})
 }

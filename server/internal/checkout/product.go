@@ -31,7 +31,11 @@ func loadProductPurchase(tx *gorm.DB, scope business.Scope, pending order.Order,
 	if err != nil {
 		return purchase{}, err
 	}
-	found := purchase{order: pending, basket: pricing.NewSingleItemBasket(onSale.Price), isVoucher: onSale.Type == wallet.TypeVoucher}
+	found := purchase{
+		order:     pending,
+		basket:    pricing.NewSingleItemBasket(onSale.Price),
+		isVoucher: onSale.Type == wallet.TypeVoucher,
+	}
 	found.fulfil = func(paid *order.Order) error {
 		entitlement, err := onSale.IssueTo(tx, scope, now)
 		if err != nil {

@@ -20,13 +20,13 @@ type purchase struct {
 	basket pricing.Basket
 	// isVoucher marks the sale of a gift voucher.
 	isVoucher bool
-	// refundedOrderIDs names the other orders that fulfil refunds.
+	// refundedOrderIDs lists the other orders that fulfil changes, so that all are locked together.
 	refundedOrderIDs []uuid.UUID
 	// fulfil delivers what was bought. paid has its final Breakdown.
 	fulfil func(paid *order.Order) error
 }
 
-// getPurchase reads without locks. It returns an apperror when the order can no longer be paid.
+// getPurchase returns an apperror when the order can no longer be paid.
 func getPurchase(db *gorm.DB, scope business.Scope, pending order.Order, now time.Time) (purchase, error) {
 	found, err := loadPurchase(db, scope, pending, reservation.GetPayable, now)
 	if err != nil {
@@ -57,7 +57,9 @@ func lockPurchase(tx *gorm.DB, scope business.Scope, pending order.Order, now ti
 	return found, checkPending(found.order)
 }
 
-func loadPurchase(tx *gorm.DB, scope business.Scope, pending order.Order, loadPayable payableLoader, now time.Time) (purchase, error) {
+func loadPurchase(
+	tx *gorm.DB, scope business.Scope, pending order.Order, loadPayable payableLoader, now time.Time,
+) (purchase, error) {
 	switch pending.Kind() {
 	case order.KindBooking:
 		return loadBookingPurchase(tx, scope, pending, loadPayable, now)

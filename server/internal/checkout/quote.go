@@ -22,7 +22,9 @@ type Options struct {
 }
 
 // Quote prices a pending order and takes nothing.
-func (s *Service) Quote(ctx context.Context, scope business.Scope, orderID uuid.UUID, options Options) (order.Order, pricing.Quote, error) {
+func (s *Service) Quote(
+	ctx context.Context, scope business.Scope, orderID uuid.UUID, options Options,
+) (order.Order, pricing.Quote, error) {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	pending, err := order.Get(db, scope, orderID)
 	if err != nil {

@@ -44,8 +44,11 @@ func (s *Service) settleAttempt(
 		if hasChanged = result.attempt.Status != previous.Status; !hasChanged {
 			return nil
 		}
-		if err := payment.UpdateAttempt(tx, result.attempt); err != nil || result.attempt.Status != payment.AttemptSucceeded {
+		if err := payment.UpdateAttempt(tx, result.attempt); err != nil {
 			return err
+		}
+		if result.attempt.Status != payment.AttemptSucceeded {
+			return nil
 		}
 
 		// The savepoint undoes a completion that is refused halfway, and leaves tx free to refund.

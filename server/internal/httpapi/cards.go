@@ -16,7 +16,9 @@ func (s *Server) GetPaymentConfig(
 	return api.GetPaymentConfig200JSONResponse{CardTokenURL: toOptional(publicurl.Resolve(ctx, s.CardTokenURL))}, nil
 }
 
-func (s *Server) ListSavedCards(ctx context.Context, _ api.ListSavedCardsRequestObject) (api.ListSavedCardsResponseObject, error) {
+func (s *Server) ListSavedCards(
+	ctx context.Context, _ api.ListSavedCardsRequestObject,
+) (api.ListSavedCardsResponseObject, error) {
 	now := s.Clock.Now()
 	cards, err := payment.ListSavedCards(s.DB.WithContext(ctx), getUser(ctx).ID, now)
 	if err != nil {

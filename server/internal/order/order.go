@@ -96,7 +96,9 @@ func CreateForBooking(
 }
 
 // CreateForProduct inserts a pending order for one product.
-func CreateForProduct(tx *gorm.DB, scope business.Scope, productID uuid.UUID, name string, price int64, now time.Time) (Order, error) {
+func CreateForProduct(
+	tx *gorm.DB, scope business.Scope, productID uuid.UUID, name string, price int64, now time.Time,
+) (Order, error) {
 	return createPending(tx, scope, Order{ProductID: &productID, Title: name}, pricing.NewSingleItemBasket(price), now)
 }
 

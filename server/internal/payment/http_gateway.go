@@ -34,8 +34,13 @@ func NewHTTPGateway(baseURL, apiKey string) *HTTPGateway {
 	return &HTTPGateway{
 		baseURL: strings.TrimSuffix(baseURL, "/"),
 		apiKey:  apiKey,
-		client:  &http.Client{Transport: transport, Timeout: requestTimeout},
+		client:  &http.Client{Transport: transport, Timeout: requestTimeout, CheckRedirect: refuseRedirect},
 	}
+}
+
+// refuseRedirect keeps the 200 of some other page, such as a proxy's sign-in, from passing for a refund.
+func refuseRedirect(*http.Request, []*http.Request) error {
+	return http.ErrUseLastResponse
 }
 
 // Tokens travel in the body, because URLs appear in errors and logs.

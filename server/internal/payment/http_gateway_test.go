@@ -81,6 +81,18 @@ func TestGetIntentDoesNotTakeAProxyErrorPageForAMissingIntent(t *testing.T) {
 	assert.NotErrorIs(t, err, payment.ErrIntentNotFound)
 }
 
+func TestRedirectedRefundIsNotASuccess(t *testing.T) {
+	gateway := startGateway(t, func(w http.ResponseWriter, r *http.Request) {
+		if r.URL.Path != "/sign-in" {
+			http.Redirect(w, r, "/sign-in", http.StatusFound)
+		}
+	})
+
+	err := gateway.Refund(t.Context(), exampleID, payment.RefundParams{IntentID: exampleID, Amount: 1500})
+
+	assert.ErrorContains(t, err, "status 302")
+}
+
 func TestTimeoutErrorDoesNotContainTheCardToken(t *testing.T) {
 	gateway := startGateway(t, func(http.ResponseWriter, *http.Request) { <-t.Context().Done() })
 	ctx, cancel := context.WithTimeout(t.Context(), 10*time.Millisecond)

@@ -13,10 +13,7 @@ import (
 	"passfold/server/internal/shortcode"
 )
 
-const (
-	minCodeLength   = 4
-	codeGroupLength = 4
-)
+const minCodeLength = 4
 
 // IssueParams describes a new entitlement. All but Terms is optional.
 type IssueParams struct {
@@ -115,7 +112,8 @@ func (p IssueParams) resolveValidFrom(now time.Time) time.Time {
 }
 
 func generateVoucherCode() string {
-	return shortcode.Generate(codeGroupLength) + "-" + shortcode.Generate(codeGroupLength) + "-" + shortcode.Generate(codeGroupLength)
+	code := shortcode.Generate(12)
+	return code[:4] + "-" + code[4:8] + "-" + code[8:]
 }
 
 func publishEntitlementChange(tx *gorm.DB, entitlement Entitlement) {

@@ -50,7 +50,8 @@ func AddLedgerEntry(tx *gorm.DB, key Key, change LedgerChange, now time.Time) (L
 		balance, column = balances.PointsBalance, "points_balance"
 	}
 	if balance+change.Delta < 0 {
-		return LedgerEntry{}, apperror.New(apperror.InsufficientCredit, "%s balance %d is less than %d", change.Kind, balance, -change.Delta)
+		return LedgerEntry{}, apperror.New(apperror.InsufficientCredit,
+			"%s balance %d is less than %d", change.Kind, balance, -change.Delta)
 	}
 
 	entry := LedgerEntry{ID: database.NewID(), Key: key, LedgerChange: change, BalanceAfter: balance + change.Delta, CreatedAt: now}

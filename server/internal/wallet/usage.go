@@ -65,7 +65,8 @@ func ListUsages(
 		return database.Page[EntitlementUsage]{}, err
 	}
 	if entitlement.BusinessID != scope.Business.ID || !entitlement.IsHeldBy(scope.UserID) {
-		return database.Page[EntitlementUsage]{}, apperror.New(apperror.Forbidden, "entitlement %s is not in this wallet", entitlementID)
+		return database.Page[EntitlementUsage]{}, apperror.New(apperror.Forbidden,
+			"entitlement %s is not in this wallet", entitlementID)
 	}
 	return database.FindPage(db.Where("entitlement_id = ?", entitlementID), page, "created_at", "id",
 		func(usage EntitlementUsage) (time.Time, uuid.UUID) { return usage.CreatedAt, usage.ID })

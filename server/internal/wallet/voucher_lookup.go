@@ -35,8 +35,11 @@ func LookUpVoucher(ctx context.Context, db *database.DB, scope business.Scope, c
 		if err != nil || voucher.IsHeldBy(scope.UserID) {
 			return err
 		}
-		if err := checkFailureLimit(tx, scope.UserID, now); err != nil || voucher.ID != uuid.Nil {
+		if err := checkFailureLimit(tx, scope.UserID, now); err != nil {
 			return err
+		}
+		if voucher.ID != uuid.Nil {
+			return nil
 		}
 		return tx.Create(&voucherCodeFailure{ID: database.NewID(), UserID: scope.UserID, FailedAt: now}).Error
 	})
