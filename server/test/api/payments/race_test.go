@@ -127,11 +127,11 @@ func TestConcurrentTopUpsAreAllCounted(t *testing.T) {
 
 func TestConcurrentVoucherGuessesCannotExceedTheLimit(t *testing.T) {
 	server, _, customer := setUp(t)
-	guessVoucherCodes(customer, 9)
+	customers := slices.Repeat([]*apitest.Customer{customer}, 40)
 
-	statusCounts := raceOnTwoInstances(server, repeatCustomer(customer), func(client *apitest.Client, _ int) *apitest.Response {
+	statusCounts := raceOnTwoInstances(server, customers, func(client *apitest.Client, _ int) *apitest.Response {
 		return client.Post("/wallet/vouchers", JSON{"code": "WRONG"})
 	})
 
-	assert.Equal(t, map[int]int{http.StatusUnprocessableEntity: 1, http.StatusTooManyRequests: 11}, statusCounts)
+	assert.Equal(t, map[int]int{http.StatusUnprocessableEntity: 10, http.StatusTooManyRequests: 30}, statusCounts)
 }
