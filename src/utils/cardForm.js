@@ -2,6 +2,8 @@ import cardValidator from 'card-validator';
 import * as z from 'zod/mini';
 
 const UNKNOWN_CARD_TYPE = { gaps: [4, 8, 12, 16], lengths: [19] };
+// One space of the app's font is too narrow to tell the groups apart.
+const GROUP_SEPARATOR = '  ';
 
 /** The form field and message for each of the gateway's fields. */
 const FIELD_ERRORS = {
@@ -31,7 +33,7 @@ export function formatCardNumber(text) {
   return [0, ...gaps]
     .map((startIndex, groupIndex) => digits.slice(startIndex, gaps[groupIndex]))
     .filter(Boolean)
-    .join(' ');
+    .join(GROUP_SEPARATOR);
 }
 
 /** Rewrites "829", "8/29" and an autofilled "08/2029" to "08/29". */

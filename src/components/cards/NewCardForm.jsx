@@ -62,7 +62,7 @@ export function NewCardForm({ onSubmit }) {
         name="number"
         label="Card number"
         format={formatCardNumber}
-        placeholder="1234 1234 1234 1234"
+        placeholder={formatCardNumber('1234123412341234')}
         trailing={
           brand && (
             <Text variant="small" color="link">

@@ -54,17 +54,14 @@ export function ChargeRequestFooter({ decision, status }) {
   }
   return (
     <ScreenFooter>
-      <View style={styles.actions}>
-        {status === 'approved' && (
-          <Button
-            label="View receipt"
-            variant="secondary"
-            onPress={() => navigation.navigate('Receipt', { orderId })}
-            style={styles.action}
-          />
-        )}
-        <Button label="Done" onPress={() => navigation.goBack()} style={styles.action} />
-      </View>
+      <Button label="Done" onPress={() => navigation.goBack()} />
+      {status === 'approved' && (
+        <Button
+          label="View receipt"
+          variant="secondary"
+          onPress={() => navigation.navigate('Receipt', { orderId })}
+        />
+      )}
     </ScreenFooter>
   );
 }

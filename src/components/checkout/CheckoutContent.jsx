@@ -19,7 +19,7 @@ export function CheckoutContent({ checkout }) {
     <>
       <OfflineNotice />
       <PaymentFeedback progress={progress} declineMessage={booking && describeKeptHold(booking)} />
-      {!progress.hasNotice && <CheckoutSubject booking={booking} />}
+      <CheckoutSubject booking={booking} />
       <QuoteLines lines={quote.lines} booking={booking} />
       <QuoteNotes quote={quote} booking={booking} />
       <PaymentOptions checkout={checkout} />

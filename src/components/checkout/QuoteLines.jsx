@@ -28,7 +28,7 @@ export function QuoteLines({ lines, booking }) {
           key={index}
           accessible
           title={getLineTitle(line, booking)}
-          subtitle={describeLinePrice(line)}
+          subtitle={describeLinePrice(line, booking?.session)}
           trailing={
             <Price value={formatMoney(line.amount)} originalValue={formatMoney(line.listPrice)} />
           }

@@ -39,7 +39,11 @@ export function PaymentInvitation({ link }) {
         <ListRow
           icon="timer-sand"
           title={`Pay by ${formatInlineDayTime(paymentDueAt, now)}`}
-          subtitle="Your place is held until then"
+          subtitle={
+            session.pricingUnit === 'booking'
+              ? `${getBookerLabel(link)} has covered your share for now`
+              : 'Your place is held until then'
+          }
         />
       </RowGroup>
       <TotalRow label="Your place" value={formatMoney(price)} />

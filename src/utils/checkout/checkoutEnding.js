@@ -33,6 +33,15 @@ function describeCause(booking, businessName) {
       route: { name: 'Products' },
     };
   }
+  if (booking.status === 'confirmed' && booking.session.pricingUnit === 'booking') {
+    return {
+      icon: 'timer-off-outline',
+      title: 'The time to pay has ended',
+      message: 'You keep your place. The person who booked has covered your share.',
+      actionLabel: 'View booking',
+      route: { name: 'BookingDetail', params: { bookingId: booking.id } },
+    };
+  }
   const defaultReason = booking.isBooker ? 'hold_expired' : 'companion_expired';
   const cancellationReason = booking.cancellationReason ?? defaultReason;
 

@@ -1,5 +1,10 @@
 import { describeCheckoutEnding, hasCheckoutEnded } from './checkoutEnding';
-import { createBooking, createOrder, createParticipant } from '../../../test/factories';
+import {
+  createBooking,
+  createOrder,
+  createParticipant,
+  createSessionSummary,
+} from '../../../test/factories';
 
 const DEADLINE = '2027-01-14T09:10:00+00:00';
 const DEADLINE_MS = Date.parse(DEADLINE);
@@ -39,6 +44,15 @@ describe('describeCheckoutEnding', () => {
 
     expect(describeCheckoutEnding(PENDING_ORDER, booking, 'Linden Spa').title).toBe(
       'Cancelled by Linden Spa',
+    );
+  });
+
+  it('says that an overdue companion stays in a private hire', () => {
+    const session = createSessionSummary({ pricingUnit: 'booking' });
+    const booking = createBooking({ isBooker: false, session });
+
+    expect(describeCheckoutEnding(PENDING_ORDER, booking, 'Linden Spa').message).toMatch(
+      /^You keep your place/,
     );
   });
 

@@ -2,6 +2,8 @@ import { formatFullDate } from '../dateTime';
 import { joinDetails, pluralize } from '../text';
 import { formatCoveredCategories } from '../wallet/entitlements';
 
+const LIST_PRICE_LABELS = { participant: 'Standard rate', booking: 'Share of the hire' };
+
 function describeCoverage({ type, name, creditsLeft }) {
   if (type !== 'pack') {
     return joinDetails(name, 'included');
@@ -9,15 +11,15 @@ function describeCoverage({ type, name, creditsLeft }) {
   return joinDetails(name, creditsLeft ? `${creditsLeft} left after this` : 'your last credit');
 }
 
-/** Says why a quote's line costs what it does. It returns undefined for the list price. */
-export function describeLinePrice({ coverage, isAdvance, isMemberRate }) {
+/** Says why a quote's line costs what it does. A product has no `session`, and needs no reason. */
+export function describeLinePrice({ coverage, isAdvance, isMemberRate }, session) {
   if (isAdvance) {
     return joinDetails(coverage?.name, 'Back to you when they pay');
   }
   if (coverage) {
     return describeCoverage(coverage);
   }
-  return isMemberRate ? 'Member rate' : undefined;
+  return isMemberRate ? 'Member rate' : LIST_PRICE_LABELS[session?.pricingUnit];
 }
 
 /** Says in one sentence why a pack or pass did not cover a line. */

@@ -1,5 +1,5 @@
 import { describeLinePrice, describeSkippedEntitlement, listCoverageUsages } from './coverage';
-import { createOrderLine, createPack } from '../../../test/factories';
+import { createOrderLine, createPack, createSessionSummary } from '../../../test/factories';
 
 const PACK_COVERAGE = { type: 'pack', name: '10-class pack', creditsLeft: 4 };
 const PASS_COVERAGE = { type: 'pass', name: 'Monthly pass' };
@@ -10,9 +10,9 @@ describe('describeLinePrice', () => {
     ['10-class pack · your last credit', { coverage: { ...PACK_COVERAGE, creditsLeft: 0 } }],
     ['Monthly pass · included', { coverage: PASS_COVERAGE }],
     ['Back to you when they pay', { isAdvance: true }],
-    [undefined, {}],
+    ['Standard rate', {}],
   ])('returns %p', (expected, overrides) => {
-    expect(describeLinePrice(createOrderLine(overrides))).toBe(expected);
+    expect(describeLinePrice(createOrderLine(overrides), createSessionSummary())).toBe(expected);
   });
 });
 
