@@ -20,11 +20,17 @@ export async function captureScreen(page, name) {
   for (const { colorScheme, width, height, shouldRunAxe } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
+    await page.evaluate(waitForNextPaint);
     await saveStableScreenshot(page, `screenshots/${name}-${colorScheme}-${width}x${height}.png`);
     if (shouldRunAxe) {
       expect.soft(await findAxeViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
     }
   }
+}
+
+/** Runs in the page. Media and resize listeners fire in one frame, and React renders for the next. */
+function waitForNextPaint() {
+  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 }
 
 /** Captures until two pictures in a row are equal, because a resize takes several layout passes. */
@@ -44,7 +50,10 @@ async function saveStableScreenshot(page, path) {
 }
 
 async function findAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ iframes: false })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));

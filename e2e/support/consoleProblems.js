@@ -7,6 +7,8 @@ const IGNORED_MESSAGES = [
   /GL Driver Message|Automatic fallback to software WebGL/,
   // Screenshots are taken with reduced motion, which Reanimated points out in development.
   /^\[Reanimated\] Reduced motion setting is enabled/,
+  // The web build of @gorhom/bottom-sheet logs this for each text input in a sheet.
+  /^could not find scrollable ref!$/,
 ];
 
 /** Appends the page's uncaught errors, console errors and console warnings to `problems`. */
