@@ -56,8 +56,9 @@ func TestShutdownCompletesPaymentInProgress(t *testing.T) {
 func TestRestartedWorkerHandlesDeadlineThatPassedMeanwhile(t *testing.T) {
 	d := startDeployment(t)
 	d.workerProcess.kill()
+	customer := d.studio.CreateCustomer()
 	expiresAt := time.Now().Add(3 * time.Second)
-	d.studio.CreateChargeRequest(d.studio.CreateCustomer(), apitest.JSON{"expiresAt": expiresAt})
+	d.studio.CreateChargeRequest(customer, apitest.JSON{"expiresAt": expiresAt})
 	waitUntil(t, "the deadline has passed", func() bool { return time.Now().After(expiresAt) })
 
 	d.workerProcess.start()
