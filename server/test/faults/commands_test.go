@@ -5,8 +5,6 @@ package faults_test
 import (
 	"encoding/json"
 	"net/http"
-	"os/exec"
-	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -16,20 +14,14 @@ import (
 	"passfold/server/test/apitest"
 )
 
-func runCommand(environment []string, args ...string) ([]byte, error) {
-	command := exec.Command(binaryPath, args...)
-	command.Env = environment
-	return command.CombinedOutput()
-}
-
 // runStaffKeyCommand returns a client with the staff key that the command prints.
-func (d *deployment) runStaffKeyCommand(args ...string) *apitest.Client {
+func (d *studioDeployment) runStaffKeyCommand(args ...string) *apitest.Client {
 	d.t.Helper()
-	output, err := runCommand(d.environment, args...)
+	output, err := d.NewCommand(args...).CombinedOutput()
 	require.NoError(d.t, err, "%s", output)
 	var credentials struct{ StaffAPIKey string }
 	require.NoError(d.t, json.Unmarshal(output, &credentials))
-	return d.server.Anonymous.WithBearerToken(credentials.StaffAPIKey)
+	return d.Server.Anonymous.WithBearerToken(credentials.StaffAPIKey)
 }
 
 func TestCreateBusinessPrintsWorkingStaffKey(t *testing.T) {
@@ -53,16 +45,17 @@ func TestRotateStaffKeyReplacesKey(t *testing.T) {
 func TestMigrateOnCurrentSchemaKeepsData(t *testing.T) {
 	d := startDeployment(t)
 
-	output, err := runCommand(d.environment, "migrate")
+	output, err := d.NewCommand("migrate").CombinedOutput()
 
 	require.NoError(t, err, "%s", output)
 	d.studio.Get("/staff/business").RequireStatus(http.StatusOK)
 }
 
 func TestServeExitsWithNameOfUnsafeSetting(t *testing.T) {
-	d := startDeployment(t)
+	command := startDeployment(t).NewCommand("serve")
+	command.Env = append(command.Env, "TOKEN_SECRET=short")
 
-	output, err := runCommand(slices.Concat(d.environment, []string{"TOKEN_SECRET=short"}), "serve")
+	output, err := command.CombinedOutput()
 
 	require.Error(t, err)
 	assert.Equal(t, "passfold serve: the length of TOKEN_SECRET is 5 and must be at least 32\n", string(output))

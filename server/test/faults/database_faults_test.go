@@ -11,16 +11,17 @@ import (
 	"gorm.io/gorm"
 
 	"passfold/server/test/apitest"
+	"passfold/server/test/deployment"
 	"passfold/server/test/fakegateway"
 )
 
 // dropDatabaseConnections terminates the API's and the worker's connections that match condition,
 // and returns their count. It touches no other connection.
-func (d *deployment) dropDatabaseConnections(condition string) int64 {
+func (d *studioDeployment) dropDatabaseConnections(condition string) int64 {
 	const terminationTimeoutMs = 5000
-	result := d.server.App.DB.WithContext(d.t.Context()).Exec(
+	result := d.Server.App.DB.WithContext(d.t.Context()).Exec(
 		"SELECT pg_terminate_backend(pid, ?) FROM pg_stat_activity WHERE application_name = ? AND "+condition,
-		terminationTimeoutMs, d.server.Schema.Name)
+		terminationTimeoutMs, d.Server.Schema.Name)
 	assert.NoError(d.t, result.Error)
 	return result.RowsAffected
 }
@@ -31,10 +32,12 @@ func TestConnectionDroppedDuringHoldReturns503AndHoldsNothing(t *testing.T) {
 	responses := make(chan *apitest.Response, 1)
 
 	// The session's row lock keeps the request inside its transaction until its connection is dropped.
-	require.NoError(t, d.server.App.DB.Transact(t.Context(), func(tx *gorm.DB) error {
+	require.NoError(t, d.Server.App.DB.Transact(t.Context(), func(tx *gorm.DB) error {
 		require.NoError(t, tx.Exec("SELECT FROM sessions FOR UPDATE").Error)
 		go func() { responses <- customer.RequestHold(session.ID) }()
-		waitUntil(t, "the request is interrupted", func() bool { return d.dropDatabaseConnections("wait_event_type = 'Lock'") > 0 })
+		deployment.WaitUntil(t, "the request is interrupted", func() bool {
+			return d.dropDatabaseConnections("wait_event_type = 'Lock'") > 0
+		})
 		return nil
 	}))
 
@@ -47,13 +50,13 @@ func TestConnectionsDroppedAfterGatewayApprovalEndWithOneChargeAndOneEmail(t *te
 	d := startDeployment(t)
 	customer := d.studio.CreateCustomer()
 	hold := customer.CreateHold(d.studio.CreateSession().ID)
-	d.afterConfirm.Store(new(func() { assert.Positive(t, d.dropDatabaseConnections("true")) }))
+	d.SetAfterConfirm(func() { assert.Positive(t, d.dropDatabaseConnections("true")) })
 
-	response := customer.TryPayOrder(*hold.OrderID, d.gateway.NewCard(fakegateway.ApprovedVisa))
+	response := customer.TryPayOrder(*hold.OrderID, d.Gateway.NewCard(fakegateway.ApprovedVisa))
 
 	assert.Contains(t, []int{http.StatusOK, http.StatusServiceUnavailable}, response.Status)
-	waitUntil(t, "the order is paid", func() bool { return d.countRows("orders", "status = 'paid'") == 1 })
-	d.waitForEmptyOutbox()
+	d.WaitForRow("orders", "status = 'paid'")
+	d.WaitForEmptyOutbox()
 	assert.Equal(t, []apitest.Intent{{Status: "succeeded", Amount: 1500}}, d.listIntents(*hold.OrderID))
-	assert.Len(t, d.server.Fakes.SMTP.ListEmails(customer.User.Email), 1)
+	assert.Len(t, d.Server.Fakes.SMTP.ListEmails(customer.User.Email), 1)
 }

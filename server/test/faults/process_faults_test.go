@@ -14,26 +14,26 @@ import (
 
 	"passfold/server/api"
 	"passfold/server/test/apitest"
+	"passfold/server/test/deployment"
 	"passfold/server/test/fakegateway"
 )
 
 func TestCrashAfterGatewayApprovalEndsWithOneChargeAndConfirmedBooking(t *testing.T) {
 	d := startDeployment(t)
-	d.workerProcess.kill()
+	d.WorkerProcess.Kill()
 	customer := d.studio.CreateCustomer()
 	hold := customer.CreateHold(d.studio.CreateSession().ID)
-	payment := customer.PreparePayment(*hold.OrderID, d.gateway.NewCard(fakegateway.ApprovedVisa))
-	crashingProcess := d.apiProcess.command.Process
-	d.afterConfirm.Store(new(func() { assert.NoError(t, crashingProcess.Kill()) }))
+	payment := customer.PreparePayment(*hold.OrderID, d.Gateway.NewCard(fakegateway.ApprovedVisa))
+	d.SetAfterConfirm(func() { assert.NoError(t, d.APIProcess.SendSignal(syscall.SIGKILL)) })
 	_, err := customer.TrySend(http.MethodPost, "/orders/"+hold.OrderID.String()+"/pay", payment)
 	require.Error(t, err)
-	require.EqualValues(t, 1, d.countRows("orders", "status = 'pending'"))
+	require.True(t, d.HasRow("orders", "status = 'pending'"))
 
-	d.apiProcess.start()
-	d.workerProcess.start()
+	d.APIProcess.Start()
+	d.WorkerProcess.Start()
 
-	waitUntil(t, "the worker completes the order", func() bool { return d.countRows("orders", "status = 'paid'") == 1 })
-	customer.BaseURL = "http://" + d.getAPIAddress()
+	d.WaitForRow("orders", "status = 'paid'")
+	customer.BaseURL = d.GetAPIURL()
 	assert.Equal(t, api.BookingStatusConfirmed, customer.GetBooking(hold.ID).Status)
 	assert.Equal(t, []apitest.Intent{{Status: "succeeded", Amount: 1500}}, d.listIntents(*hold.OrderID))
 }
@@ -42,26 +42,26 @@ func TestShutdownCompletesPaymentInProgress(t *testing.T) {
 	d := startDeployment(t)
 	customer := d.studio.CreateCustomer()
 	hold := customer.CreateHold(d.studio.CreateSession().ID)
-	d.afterConfirm.Store(new(func() {
-		assert.NoError(t, d.apiProcess.command.Process.Signal(syscall.SIGTERM))
-		isStopping := func() bool { return strings.Contains(readOutput(d.apiProcess.outputPath), "API stopping") }
-		assert.Eventually(t, isStopping, recoveryTimeout, pollInterval)
-	}))
+	d.SetAfterConfirm(func() {
+		assert.NoError(t, d.APIProcess.SendSignal(syscall.SIGTERM))
+		isStopping := func() bool { return strings.Contains(d.APIProcess.ReadOutput(), "API stopping") }
+		assert.Eventually(t, isStopping, time.Minute, 50*time.Millisecond)
+	})
 
-	customer.PayOrder(*hold.OrderID, d.gateway.NewCard(fakegateway.ApprovedVisa))
+	customer.PayOrder(*hold.OrderID, d.Gateway.NewCard(fakegateway.ApprovedVisa))
 
-	assert.NoError(t, d.apiProcess.command.Wait())
+	assert.NoError(t, d.APIProcess.WaitForExit())
 }
 
 func TestRestartedWorkerHandlesDeadlineThatPassedMeanwhile(t *testing.T) {
 	d := startDeployment(t)
-	d.workerProcess.kill()
+	d.WorkerProcess.Kill()
 	customer := d.studio.CreateCustomer()
 	expiresAt := time.Now().Add(3 * time.Second)
 	d.studio.CreateChargeRequest(customer, apitest.JSON{"expiresAt": expiresAt})
-	waitUntil(t, "the deadline has passed", func() bool { return time.Now().After(expiresAt) })
+	deployment.WaitUntil(t, "the deadline has passed", func() bool { return time.Now().After(expiresAt) })
 
-	d.workerProcess.start()
+	d.WorkerProcess.Start()
 
-	waitUntil(t, "the request expires", func() bool { return d.countRows("charge_requests", "status = 'expired'") == 1 })
+	d.WaitForRow("charge_requests", "status = 'expired'")
 }

@@ -16,23 +16,23 @@ import (
 func TestRedisFlushLosesNoQueuedEmail(t *testing.T) {
 	d := startDeployment(t)
 	customer := d.studio.CreateCustomer()
-	d.server.Fakes.SMTP.SetUnavailable(true)
+	d.Server.Fakes.SMTP.SetUnavailable(true)
 	d.bookByCard(customer)
 	d.waitForOutboxRetry()
-	redisClient := redis.NewClient(&redis.Options{Network: "unix", Addr: d.redisSocketPath})
+	redisClient := redis.NewClient(&redis.Options{Network: "unix", Addr: d.RedisSocketPath})
 	defer redisClient.Close()
 
 	require.NoError(t, redisClient.FlushAll(t.Context()).Err())
 
-	d.server.Fakes.SMTP.SetUnavailable(false)
-	d.waitForEmptyOutbox()
-	assert.Len(t, d.server.Fakes.SMTP.ListEmails(customer.User.Email), 1)
+	d.Server.Fakes.SMTP.SetUnavailable(false)
+	d.WaitForEmptyOutbox()
+	assert.Len(t, d.Server.Fakes.SMTP.ListEmails(customer.User.Email), 1)
 }
 
 func TestBookingWorksWhileRedisIsDown(t *testing.T) {
 	d := startDeployment(t)
 
-	d.redisProcess.kill()
+	d.RedisProcess.Kill()
 
 	assert.Equal(t, api.BookingStatusConfirmed, d.bookByCard(d.studio.CreateCustomer()).Status)
 }
@@ -40,22 +40,22 @@ func TestBookingWorksWhileRedisIsDown(t *testing.T) {
 func TestEmailQueuedDuringRedisOutageIsSentOnce(t *testing.T) {
 	d := startDeployment(t)
 	customer := d.studio.CreateCustomer()
-	d.redisProcess.kill()
+	d.RedisProcess.Kill()
 	d.bookByCard(customer)
 
-	d.redisProcess.start()
+	d.RedisProcess.Start()
 
-	d.waitForEmptyOutbox()
-	assert.Len(t, d.server.Fakes.SMTP.ListEmails(customer.User.Email), 1)
+	d.WaitForEmptyOutbox()
+	assert.Len(t, d.Server.Fakes.SMTP.ListEmails(customer.User.Email), 1)
 }
 
 func TestLiveEventsResumeAfterRedisOutage(t *testing.T) {
 	d := startDeployment(t)
 	customer := d.studio.CreateCustomer()
 	staleConnection := customer.OpenLiveConnection()
-	d.redisProcess.kill()
+	d.RedisProcess.Kill()
 	require.Equal(t, websocket.CloseTryAgainLater, staleConnection.WaitForClose())
-	d.redisProcess.start()
+	d.RedisProcess.Start()
 	connection := customer.OpenLiveConnection()
 
 	customer.CreateHold(d.studio.CreateSession().ID)

@@ -11,44 +11,45 @@ import (
 
 	"passfold/server/api"
 	"passfold/server/test/apitest"
+	"passfold/server/test/deployment"
 	"passfold/server/test/fakegateway"
 )
 
 func TestEmailIsSentOnceAfterSMTPOutage(t *testing.T) {
 	d := startDeployment(t)
 	customer := d.studio.CreateCustomer()
-	d.server.Fakes.SMTP.SetUnavailable(true)
+	d.Server.Fakes.SMTP.SetUnavailable(true)
 	d.bookByCard(customer)
 	d.waitForOutboxRetry()
 
-	d.server.Fakes.SMTP.SetUnavailable(false)
+	d.Server.Fakes.SMTP.SetUnavailable(false)
 
-	d.waitForEmptyOutbox()
-	assert.Len(t, d.server.Fakes.SMTP.ListEmails(customer.User.Email), 1)
+	d.WaitForEmptyOutbox()
+	assert.Len(t, d.Server.Fakes.SMTP.ListEmails(customer.User.Email), 1)
 }
 
 func TestSMTPOutageDoesNotDelayRefund(t *testing.T) {
 	d := startDeployment(t)
 	customer := d.studio.CreateCustomer()
-	d.server.Fakes.SMTP.SetUnavailable(true)
+	d.Server.Fakes.SMTP.SetUnavailable(true)
 	booking := d.bookByCard(customer)
 
 	customer.CancelBooking(booking.ID)
 
-	waitUntil(t, "the card is refunded", func() bool { return d.listIntents(*booking.OrderID)[0].RefundedAmount == 1500 })
+	deployment.WaitUntil(t, "the card is refunded", func() bool { return d.listIntents(*booking.OrderID)[0].RefundedAmount == 1500 })
 }
 
 func TestRefundIsPaidOnceAfterGatewayOutage(t *testing.T) {
 	d := startDeployment(t)
 	customer := d.studio.CreateCustomer()
 	booking := d.bookByCard(customer)
-	d.server.Fakes.Gateway.SetUnavailable(true)
+	d.Server.Fakes.Gateway.SetUnavailable(true)
 	customer.CancelBooking(booking.ID)
 	d.waitForOutboxRetry()
 
-	d.server.Fakes.Gateway.SetUnavailable(false)
+	d.Server.Fakes.Gateway.SetUnavailable(false)
 
-	d.waitForEmptyOutbox()
+	d.WaitForEmptyOutbox()
 	assert.Equal(t, []apitest.Intent{{Status: "succeeded", Amount: 1500, RefundedAmount: 1500}}, d.listIntents(*booking.OrderID))
 }
 
@@ -56,30 +57,30 @@ func TestUnansweredChargeCompletesOrderAfterGatewayOutage(t *testing.T) {
 	d := startDeployment(t)
 	customer := d.studio.CreateCustomer()
 	orderID := *customer.CreateHold(d.studio.CreateSession().ID).OrderID
-	d.afterConfirm.Store(new(func() { d.server.Fakes.Gateway.SetUnavailable(true) }))
-	response := customer.TryPayOrder(orderID, d.gateway.NewCard(fakegateway.TimeoutCard))
+	d.SetAfterConfirm(func() { d.Server.Fakes.Gateway.SetUnavailable(true) })
+	response := customer.TryPayOrder(orderID, d.Gateway.NewCard(fakegateway.TimeoutCard))
 	require.Equal(t, api.OrderStatusPending, apitest.Decode[api.Order](response, http.StatusOK).Status)
 
-	d.server.Fakes.Gateway.SetUnavailable(false)
+	d.Server.Fakes.Gateway.SetUnavailable(false)
 
-	waitUntil(t, "the order is paid", func() bool { return d.countRows("orders", "status = 'paid'") == 1 })
+	d.WaitForRow("orders", "status = 'paid'")
 	assert.Equal(t, []apitest.Intent{{Status: "succeeded", Amount: 1500}}, d.listIntents(orderID))
 }
 
 func TestReplacedLogoIsDeletedAfterS3Outage(t *testing.T) {
 	d := startDeployment(t)
-	d.workerProcess.kill()
+	d.WorkerProcess.Kill()
 	for range 2 {
 		d.studio.UploadLogo(d.studio.NewPNG(8, 8)).RequireStatus(http.StatusOK)
 	}
-	d.server.Fakes.S3.SetUnavailable(true)
-	d.workerProcess.start()
+	d.Server.Fakes.S3.SetUnavailable(true)
+	d.WorkerProcess.Start()
 	d.waitForOutboxRetry()
 
-	d.server.Fakes.S3.SetUnavailable(false)
+	d.Server.Fakes.S3.SetUnavailable(false)
 
-	d.waitForEmptyOutbox()
-	keys, err := d.server.Fakes.S3.ListKeys()
+	d.WaitForEmptyOutbox()
+	keys, err := d.Server.Fakes.S3.ListKeys()
 	require.NoError(t, err)
 	assert.Len(t, keys, 1)
 }

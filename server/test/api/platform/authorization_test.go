@@ -110,8 +110,9 @@ func TestUserCannotReachRecordsThroughAnotherBusiness(t *testing.T) {
 	t.Parallel()
 	fixture := createRecords(t)
 	sameUser := fixture.server.CreateBusiness().LinkUser(fixture.customer.User)
+	calls := fixture.listCalls(t, "businessId")
 
-	requireIsolation(t, fixture.listCalls(t, "businessId"), sameUser.Client, fixture.listIDs(customerCollections, businessCollections))
+	requireIsolation(t, calls, sameUser.Client, fixture.listIDs(customerCollections, businessCollections))
 }
 
 func TestStaffCannotReachAnotherBusinessesRecords(t *testing.T) {
