@@ -48,7 +48,7 @@ export function UpcomingBookingList() {
       empty={
         <EmptyView
           title="Nothing booked yet"
-          message="Your bookings and their check-in codes will be here."
+          message="Book something, and it appears here with its check-in code."
           actionLabel="See the schedule"
           onAction={openSchedule}
         />

@@ -7,6 +7,9 @@ export function CategoryChips({ scheduleDays, value, onChange }) {
     (category) =>
       category === value || scheduleDays.some((day) => day.categories.includes(category)),
   );
+  if (categories.length === 0) {
+    return null;
+  }
   const options = [
     { value: null, label: 'All' },
     ...categories.map((category) => ({ value: category, label: getCategoryPluralLabel(category) })),

@@ -2,9 +2,11 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DateCell } from './DateCell';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { sizes } from '../../theme';
 
 const VISIBLE_DATE_COUNT = 7;
+const MIN_CELL_WIDTH = 47;
 
 /**
  * A scrolling choice of day that keeps `selectedDate` in view.
@@ -16,9 +18,10 @@ const VISIBLE_DATE_COUNT = 7;
  */
 export function DateStrip({ dates, selectedDate, bookedDates, sessionDates, onSelect }) {
   const listRef = useRef(null);
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const [width, handleLayout] = useMeasuredWidth();
   const visibleWidth = width - 2 * sizes.screenPadding;
-  const cellWidth = Math.max(visibleWidth / VISIBLE_DATE_COUNT, sizes.minTouchTarget * fontScale);
+  const cellWidth = Math.max(visibleWidth / VISIBLE_DATE_COUNT, MIN_CELL_WIDTH * fontScale);
   const centeredOffset = dates.indexOf(selectedDate) * cellWidth - (visibleWidth - cellWidth) / 2;
 
   useEffect(() => {
@@ -45,6 +48,7 @@ export function DateStrip({ dates, selectedDate, bookedDates, sessionDates, onSe
           onPress={() => onSelect(date)}
         />
       )}
+      onLayout={handleLayout}
       windowSize={5}
       showsHorizontalScrollIndicator={false}
       style={styles.list}

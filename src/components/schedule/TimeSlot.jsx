@@ -31,11 +31,13 @@ export const TimeSlot = memo(function TimeSlot({ session, onOpen }) {
   const variant = VARIANTS_BY_STATE[getSessionState(session)];
   const { label, background, foreground, border = background, borderStyle = 'solid' } = variant;
   const time = formatTime(session.startsAt);
-  const caption = label ?? describeSessionPrice(session, formatCompactMoney).value;
+  const caption = label
+    ? { value: label, color: foreground }
+    : describeSessionPrice(session, formatCompactMoney);
 
   return (
     <Touchable
-      aria-label={`${time}, ${caption}, ${session.resourceName}`}
+      aria-label={`${time}, ${caption.value}, ${session.resourceName}`}
       onPress={() => onOpen(session)}
       style={[
         styles.slot,
@@ -45,8 +47,8 @@ export const TimeSlot = memo(function TimeSlot({ session, onOpen }) {
       <Text variant="label" color={foreground}>
         {time}
       </Text>
-      <Text variant="small" color={label ? foreground : 'textSecondary'} align="center">
-        {caption}
+      <Text variant="small" color={caption.color ?? 'textSecondary'} align="center">
+        {caption.value}
       </Text>
     </Touchable>
   );
