@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"passfold/server/internal/auth"
 	"passfold/server/internal/booking"
 	"passfold/server/internal/business"
 	"passfold/server/internal/database"
@@ -58,10 +59,13 @@ func LockBooking(
 	return session, record, err
 }
 
-// LockOwnBooking is LockBooking for a booking that the scope's user has made.
+// LockOwnBooking locks the scope's user, and then calls LockBooking for a booking that they have made.
 func LockOwnBooking(
 	tx *gorm.DB, scope business.Scope, bookingID uuid.UUID, now time.Time,
 ) (*LockedSession, *booking.Booking, error) {
+	if err := auth.LockUser(tx, scope.UserID); err != nil {
+		return nil, nil, err
+	}
 	session, record, err := LockBooking(tx, scope.Business, bookingID, now)
 	if err != nil {
 		return nil, nil, err

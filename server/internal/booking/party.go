@@ -5,6 +5,8 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
+
 	"passfold/server/internal/apperror"
 	"passfold/server/internal/auth"
 	"passfold/server/internal/business"
@@ -23,9 +25,12 @@ type Companion struct {
 	Name    string
 	Email   string
 	PaysOwn bool
+	// UserID is the user that has Email.
+	UserID *uuid.UUID
 }
 
 // NewHold returns an unsaved hold for the scope's user and companions, or an InvalidParty error.
+// Each companion's Email must be normalized.
 func NewHold(scope business.Scope, session schedule.Session, companions []Companion, now time.Time) (*Booking, error) {
 	hold := &Booking{
 		ID:           database.NewID(),
@@ -34,14 +39,13 @@ func NewHold(scope business.Scope, session schedule.Session, companions []Compan
 		PaymentDueAt: new(now.Add(holdDuration)),
 		CreatedAt:    now,
 	}
-	hold.addParticipant(cmp.Or(scope.UserName, scope.CustomerName), scope.UserEmail, true)
-	hold.GetBooker().UserID = &scope.UserID
+	bookerName := cmp.Or(scope.UserName, scope.CustomerName)
+	hold.addParticipant(Companion{Name: bookerName, Email: scope.UserEmail, PaysOwn: true, UserID: &scope.UserID})
 	for index, companion := range companions {
-		companion.Email = auth.NormalizeEmail(companion.Email)
 		if problem := hold.findCompanionProblem(companion); problem != nil {
 			return nil, problem.WithDetail("companionIndex", index)
 		}
-		hold.addParticipant(companion.Name, companion.Email, companion.PaysOwn)
+		hold.addParticipant(companion)
 	}
 	hold.SetSession(session)
 	return hold, hold.CheckPartyAgainst(session, now)
@@ -70,14 +74,15 @@ func CheckPartySize(partySize, limit int) error {
 	return nil
 }
 
-func (b *Booking) addParticipant(name, email string, paysOwn bool) {
+func (b *Booking) addParticipant(member Companion) {
 	b.Participants = append(b.Participants, Participant{
 		ID:            database.NewID(),
 		BookingID:     b.ID,
 		PartyIndex:    len(b.Participants),
-		Name:          name,
-		Email:         email,
-		PaysOwn:       paysOwn,
+		UserID:        member.UserID,
+		Name:          member.Name,
+		Email:         member.Email,
+		PaysOwn:       member.PaysOwn,
 		PaymentStatus: PaymentAwaiting,
 	})
 }

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"passfold/server/internal/apperror"
+	"passfold/server/internal/auth"
 	"passfold/server/internal/availability"
 	"passfold/server/internal/booking"
 	"passfold/server/internal/business"
@@ -21,6 +22,9 @@ func (s *Service) LeaveBooking(
 ) (*booking.Booking, error) {
 	return database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (*booking.Booking, error) {
 		now := s.Clock.Now()
+		if err := auth.LockUser(tx, scope.UserID); err != nil {
+			return nil, err
+		}
 		session, record, err := availability.LockBooking(tx, scope.Business, bookingID, now)
 		if err != nil {
 			return nil, err

@@ -2,14 +2,11 @@ package reservation
 
 import (
 	"context"
-	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"passfold/server/internal/auth"
 	"passfold/server/internal/availability"
 	"passfold/server/internal/booking"
 	"passfold/server/internal/business"
@@ -23,10 +20,11 @@ func (s *Service) CreateHold(
 	ctx context.Context, scope business.Scope, sessionID uuid.UUID, companions []booking.Companion,
 ) (*booking.Booking, error) {
 	return database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (*booking.Booking, error) {
-		if err := auth.LockUser(tx, scope.UserID); err != nil {
+		now := s.Clock.Now()
+		if err := lockNewParty(tx, scope, companions, now); err != nil {
 			return nil, err
 		}
-		return createHold(tx, scope, sessionID, companions, s.Clock.Now())
+		return createHold(tx, scope, sessionID, companions, now)
 	})
 }
 
@@ -50,7 +48,7 @@ func (s *Service) ReleaseHold(ctx context.Context, scope business.Scope, booking
 	})
 }
 
-// createHold requires the user's lock, which keeps the user's part of the listing true until commit.
+// createHold follows lockNewParty, which keeps the user's part of the listing true until commit.
 func createHold(
 	tx *gorm.DB, scope business.Scope, sessionID uuid.UUID, companions []booking.Companion, now time.Time,
 ) (*booking.Booking, error) {
@@ -63,9 +61,6 @@ func createHold(
 	}
 	hold, err := booking.NewHold(scope, listing.Session, companions, now)
 	if err != nil {
-		return nil, err
-	}
-	if err := attachCompanionUsers(tx, hold, now); err != nil {
 		return nil, err
 	}
 	if listing.NeedsLock(now) {
@@ -115,21 +110,4 @@ func createOrder(tx *gorm.DB, scope business.Scope, record *booking.Booking, pay
 	pending, err := order.CreateForBooking(tx, scope, record.ID, record.Session.Title, record.GetBasket(payer).Items, now)
 	payer.OrderID = &pending.ID
 	return err
-}
-
-// attachCompanionUsers gives each companion with an email their user, which a later first sign-in
-// also finds. It goes by ascending email, so that two parties cannot deadlock on creating users.
-func attachCompanionUsers(tx *gorm.DB, hold *booking.Booking, now time.Time) error {
-	companions := hold.ListParticipants(func(participant *booking.Participant) bool {
-		return !participant.IsBooker() && participant.Email != ""
-	})
-	slices.SortFunc(companions, func(a, b *booking.Participant) int { return strings.Compare(a.Email, b.Email) })
-	for _, companion := range companions {
-		user, err := auth.FindOrCreateUser(tx, companion.Email, now)
-		if err != nil {
-			return err
-		}
-		companion.UserID = &user.ID
-	}
-	return nil
 }

@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"passfold/server/internal/apperror"
-	"passfold/server/internal/auth"
 	"passfold/server/internal/availability"
 	"passfold/server/internal/booking"
 	"passfold/server/internal/business"
@@ -27,11 +26,8 @@ func (s *Service) ListRescheduleOptions(
 	ctx context.Context, scope business.Scope, bookingID uuid.UUID, fromDate *time.Time,
 ) ([]PricedListing, error) {
 	now := s.Clock.Now()
-	record, err := booking.Get(s.DB.WithContext(ctx), scope.Business, bookingID)
+	record, err := getOwnBooking(s.DB.WithContext(ctx), scope, bookingID)
 	if err != nil {
-		return nil, err
-	}
-	if err := record.AuthorizeBooker(scope.UserID); err != nil {
 		return nil, err
 	}
 	return s.listSessions(ctx, scope, now, func(query *gorm.DB) *gorm.DB {
@@ -49,7 +45,7 @@ func (s *Service) Reschedule(
 ) (*booking.Booking, error) {
 	return database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (*booking.Booking, error) {
 		now := s.Clock.Now()
-		if err := lockUserAndSessions(tx, scope.UserID, bookingID, targetID); err != nil {
+		if err := lockPartyAndSessions(tx, scope, bookingID, targetID); err != nil {
 			return nil, err
 		}
 		source, record, err := availability.LockOwnBooking(tx, scope, bookingID, now)
@@ -81,15 +77,23 @@ func (s *Service) Reschedule(
 	})
 }
 
-func lockUserAndSessions(tx *gorm.DB, userID, bookingID, targetID uuid.UUID) error {
-	if err := auth.LockUser(tx, userID); err != nil {
-		return err
+func getOwnBooking(db *gorm.DB, scope business.Scope, bookingID uuid.UUID) (*booking.Booking, error) {
+	record, err := booking.Get(db, scope.Business, bookingID)
+	if err != nil {
+		return nil, err
 	}
-	sourceID, err := booking.GetSessionID(tx, bookingID)
+	return record, record.AuthorizeBooker(scope.UserID)
+}
+
+func lockPartyAndSessions(tx *gorm.DB, scope business.Scope, bookingID, targetID uuid.UUID) error {
+	record, err := getOwnBooking(tx, scope, bookingID)
 	if err != nil {
 		return err
 	}
-	return schedule.LockAll(tx, []uuid.UUID{sourceID, targetID})
+	if err := lockParty(tx, record); err != nil {
+		return err
+	}
+	return schedule.LockAll(tx, []uuid.UUID{record.SessionID, targetID})
 }
 
 func requireMovable(record *booking.Booking, now time.Time) error {

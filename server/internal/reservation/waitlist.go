@@ -61,7 +61,7 @@ func (s *Service) JoinWaitlist(
 // LeaveWaitlist ends the user's entry, and does nothing to one that has already ended.
 func (s *Service) LeaveWaitlist(ctx context.Context, scope business.Scope, entryID uuid.UUID) error {
 	return s.DB.Transact(ctx, func(tx *gorm.DB) error {
-		entry, err := lockUserAndGetEntry(tx, scope, entryID)
+		entry, err := waitlist.Get(tx, scope, entryID)
 		if err != nil || !entry.IsActive() {
 			return err
 		}
@@ -78,7 +78,11 @@ func (s *Service) ClaimOffer(
 		return nil, err
 	}
 	return database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (*booking.Booking, error) {
-		entry, err := lockUserAndGetEntry(tx, scope, entryID)
+		now := s.Clock.Now()
+		if err := lockNewParty(tx, scope, companions, now); err != nil {
+			return nil, err
+		}
+		entry, err := waitlist.Get(tx, scope, entryID)
 		if err != nil {
 			return nil, err
 		}
@@ -87,7 +91,7 @@ func (s *Service) ClaimOffer(
 			if err := booking.CheckPartySize(1+len(companions), entry.PartySize); err != nil {
 				return nil, err
 			}
-			return createHold(tx, scope, entry.SessionID, companions, s.Clock.Now())
+			return createHold(tx, scope, entry.SessionID, companions, now)
 		case waitlist.StatusClaimed:
 			return getClaimedBooking(tx, scope.Business, entry)
 		case waitlist.StatusExpired:
@@ -96,13 +100,6 @@ func (s *Service) ClaimOffer(
 			return nil, apperror.New(apperror.InvalidState, "waitlist entry %s has status %s", entryID, entry.Status)
 		}
 	})
-}
-
-func lockUserAndGetEntry(tx *gorm.DB, scope business.Scope, entryID uuid.UUID) (*waitlist.Entry, error) {
-	if err := auth.LockUser(tx, scope.UserID); err != nil {
-		return nil, err
-	}
-	return waitlist.Get(tx, scope, entryID)
 }
 
 func getClaimedBooking(db *gorm.DB, owner business.Business, entry *waitlist.Entry) (*booking.Booking, error) {

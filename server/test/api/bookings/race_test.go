@@ -111,3 +111,19 @@ func TestConcurrentReschedulesInOppositeDirectionsDoNotDeadlock(t *testing.T) {
 
 	assert.Equal(t, map[int]int{http.StatusOK: customerCount}, apitest.CountStatuses(responses))
 }
+
+func TestUsersWhoAddEachOtherAsCompanionsAtOnceDoNotDeadlock(t *testing.T) {
+	t.Parallel()
+	const requestCount = 10
+	studio := startStudio(t)
+	friends, sessionIDs := []*apitest.Customer{studio.CreateCustomer(), studio.CreateCustomer()}, []uuid.UUID{}
+	for range requestCount {
+		sessionIDs = append(sessionIDs, studio.CreateSession().ID)
+	}
+
+	responses := apitest.SendConcurrently(requestCount, func(index int) *apitest.Response {
+		return friends[index%2].RequestHold(sessionIDs[index], friends[(index+1)%2].ToGuest())
+	})
+
+	assert.Equal(t, map[int]int{http.StatusCreated: requestCount}, apitest.CountStatuses(responses))
+}
