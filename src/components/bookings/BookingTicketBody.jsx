@@ -1,13 +1,15 @@
+import { CheckinCode } from './CheckinCode';
+import { TicketMessage } from './TicketMessage';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
 import {
   describeCancellationReason,
   formatCheckinCode,
 } from '../../utils/bookings/bookingMessages';
+import { isBookingUpcoming } from '../../utils/bookings/bookingRules';
 import { formatDayTime, formatInlineDayTime } from '../../utils/dateTime';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, pluralize } from '../../utils/text';
 import { SuccessCheck } from '../SuccessCheck';
-import { CheckinCode } from './CheckinCode';
-import { TicketMessage } from './TicketMessage';
+import { Tag } from '../Tag';
 
 /** The check-in code of a `booking`, or what has become of it. */
 export function BookingTicketBody({ booking, now }) {
@@ -33,7 +35,15 @@ export function BookingTicketBody({ booking, now }) {
             formatDayTime(booking.checkedInAt, now),
             checkinCode && formatCheckinCode(checkinCode),
           )}
-        />
+        >
+          {booking.isBooker && business.pointsPerCheckin > 0 && isBookingUpcoming(booking, now) && (
+            <Tag
+              tone="accent"
+              icon="star-outline"
+              label={`${pluralize(business.pointsPerCheckin, 'point')} earned`}
+            />
+          )}
+        </TicketMessage>
       );
     case 'no_show':
       return (

@@ -6,7 +6,7 @@ import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 
 /** The body of a ticket that has no code to scan: `artwork` or an `icon`, above the reason. */
-export function TicketMessage({ artwork, icon, tone, title, message }) {
+export function TicketMessage({ artwork, icon, tone, title, message, children }) {
   useAnnouncement(title);
 
   return (
@@ -20,6 +20,7 @@ export function TicketMessage({ artwork, icon, tone, title, message }) {
           {message}
         </Text>
       </View>
+      {children}
     </View>
   );
 }

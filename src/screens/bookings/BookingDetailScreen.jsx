@@ -38,7 +38,7 @@ export function BookingDetailScreen({ route }) {
           trailing={isUpcoming && <AddToCalendarButton booking={booking} variant="icon" />}
         />
       }
-      footer={booking && <BookingDetailFooter booking={booking} now={now} />}
+      footer={booking && <BookingDetailFooter key={bookingId} booking={booking} now={now} />}
       onRefresh={bookingQuery.refetch}
     >
       <QueryView

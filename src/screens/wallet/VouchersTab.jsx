@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
@@ -11,10 +11,13 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAddVoucher } from '../../hooks/useWallet';
 
 /** The Wallet's vouchers, with the sheet that adds one by its code. */
-export function VouchersTab() {
+export function VouchersTab({ navigation }) {
   const isOnline = useIsOnline();
   const addition = useAddVoucher();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  // A tab stays mounted, so its confirmation would otherwise show on every later visit.
+  useEffect(() => navigation.addListener('blur', addition.reset), [navigation, addition.reset]);
 
   async function addVoucher(code) {
     await addition.mutateAsync(code);

@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { createBooking } from './factories';
+import { renderApp } from './renderApp';
+
+/** Opens Booking detail for `booking` and waits for its ticket. Other options go to `renderApp`. */
+export async function renderBookingDetail({ booking = createBooking(), routes, ...options } = {}) {
+  const environment = await renderApp({
+    route: { name: 'BookingDetail', params: { bookingId: booking.id } },
+    routes: { 'GET /bookings/:id': booking, ...routes },
+    ...options,
+  });
+  await screen.findByText(booking.session.title);
+
+  /** Makes the route `pattern` apply `changes` to the booking, for later reads too. */
+  function updateBookingOn(pattern, changes) {
+    environment.server.setRoute(pattern, () => {
+      const updatedBooking = { ...booking, ...changes };
+      environment.server.setRoute('GET /bookings/:id', updatedBooking);
+      return updatedBooking;
+    });
+  }
+
+  return { ...environment, updateBookingOn };
+}
