@@ -16,6 +16,12 @@ const VOUCHER_CONTENT = {
   tabName: 'Wallet',
 };
 
+const GIVEN_VOUCHER_CONTENT = {
+  ...VOUCHER_CONTENT,
+  title: 'Your gift has arrived',
+  message: 'It’s now in their wallet.',
+};
+
 const DEFAULT_CONTENT = {
   title: 'It’s in your wallet',
   message: 'It applies automatically when you book.',
@@ -23,11 +29,18 @@ const DEFAULT_CONTENT = {
   tabName: 'Schedule',
 };
 
+/** An order loses its `entitlement` once another user has added the voucher to their wallet. */
+function getContent(entitlement) {
+  if (!entitlement) {
+    return GIVEN_VOUCHER_CONTENT;
+  }
+  return entitlement.type === 'voucher' ? VOUCHER_CONTENT : DEFAULT_CONTENT;
+}
+
 export function PurchaseConfirmedScreen({ navigation, route }) {
   const { orderId } = route.params;
   const orderQuery = useOrder(orderId);
-  const isVoucher = orderQuery.data?.entitlement.type === 'voucher';
-  const { title, message, actionLabel, tabName } = isVoucher ? VOUCHER_CONTENT : DEFAULT_CONTENT;
+  const { title, message, actionLabel, tabName } = getContent(orderQuery.data?.entitlement);
 
   return (
     <Screen
@@ -52,7 +65,7 @@ export function PurchaseConfirmedScreen({ navigation, route }) {
         {(order) => (
           <>
             <ConfirmationHeading overline="Purchase confirmed" title={title} message={message} />
-            <EntitlementCard entitlement={order.entitlement} />
+            {order.entitlement && <EntitlementCard entitlement={order.entitlement} />}
             <Card>
               <PaidWithRows order={order} />
             </Card>

@@ -31,3 +31,9 @@ it('shares a bought voucher’s code as a gift', async () => {
     expect.stringContaining('Voucher code: GIFT'),
   );
 });
+
+it('says that a gift has arrived once another user holds the voucher', async () => {
+  await renderPaidProductCheckout(undefined);
+
+  expect(await screen.findByText('Your gift has arrived')).toBeOnTheScreen();
+});
