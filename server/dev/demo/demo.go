@@ -40,9 +40,9 @@ type StaffLogin struct {
 }
 
 var (
-	regularLogin  = Login{"alex@example.com", "Alex Reid", "A regular at three places, with a history and a full wallet"}
-	memberLogin   = Login{"sam@example.com", "Sam Okafor", "A member with no pack, and a share of a court to pay"}
-	newcomerLogin = Login{"robin@example.com", "Newcomer", "No name and no places yet"}
+	regularLogin  = Login{"alex@example.com", "Alex Reid", "Regular at three places"}
+	memberLogin   = Login{"sam@example.com", "Sam Okafor", "Member with no pack"}
+	newcomerLogin = Login{"robin@example.com", "Newcomer", "No places yet"}
 )
 
 // Clock is the server's clock.
