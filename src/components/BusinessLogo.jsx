@@ -1,8 +1,16 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 
-import { getTileShape, useTheme } from '../theme';
+import { getTileShape, logoColors, useTheme } from '../theme';
 import { Avatar } from './Avatar';
+
+function getLogoColor(name) {
+  const hash = Array.from(name).reduce(
+    (sum, character, index) => sum + character.codePointAt(0) * (index + 1),
+    0,
+  );
+  return logoColors[hash % logoColors.length];
+}
 
 /** A business's logo, or its initials when it has none or the image does not load. */
 export function BusinessLogo({ business, size = 44 }) {
@@ -11,7 +19,14 @@ export function BusinessLogo({ business, size = 44 }) {
   const { name, logoUrl } = business;
 
   if (!logoUrl || logoUrl === failedUrl) {
-    return <Avatar name={name} tone="brand" size={size} style={getTileShape(size)} />;
+    return (
+      <Avatar
+        name={name}
+        tone="brand"
+        size={size}
+        style={[getTileShape(size), { backgroundColor: getLogoColor(name) }]}
+      />
+    );
   }
 
   return (

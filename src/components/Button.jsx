@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
   secondary: { background: 'surface', foreground: 'link', border: 'border' },
-  danger: { background: 'errorContainer', foreground: 'onErrorContainer' },
+  danger: { background: 'errorContainer', foreground: 'onErrorContainer', border: 'errorBorder' },
   tonal: { background: 'accentContainer', foreground: 'onAccentContainer' },
   inverse: { background: 'paper', foreground: 'onPaper' },
 };

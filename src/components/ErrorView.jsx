@@ -3,7 +3,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { describeError } from '../utils/errorMessages';
 
 /** Replaces content that failed to load: what happened, in the user's words, and Retry. */
-export function ErrorView({ error, onRetry, isRetrying = false }) {
+export function ErrorView({ error, onRetry }) {
   const { title, message } = describeError(error);
   const isConnectionError = error.code === 'network_error' || error.code === 'timeout';
   useAnnouncement(title);
@@ -16,7 +16,6 @@ export function ErrorView({ error, onRetry, isRetrying = false }) {
       message={message}
       actionLabel="Retry"
       onAction={onRetry}
-      isActionLoading={isRetrying}
     />
   );
 }

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { createThemedStyles, radius, sizes, spacing } from '../theme';
+import { BottomFade } from './BottomFade';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,29 +28,32 @@ export function TabBar({ state, navigation }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: barInset }]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'tabBarActive' : 'onBrandSecondary';
-        const icon = ICONS_BY_ROUTE[route.name];
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={route.name}
-            onPress={() => selectTab(route)}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
-            <Text variant="small" color={color} allowFontScaling={false} style={styles.label}>
-              {route.name}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <BottomFade height={barInset + sizes.tabBarHeight + spacing.m} />
+      <View role="tablist" style={[styles.bar, { bottom: barInset }]}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? 'tabBarActive' : 'onBrandSecondary';
+          const icon = ICONS_BY_ROUTE[route.name];
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={route.name}
+              onPress={() => selectTab(route)}
+              style={styles.tab}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+              <Text variant="small" color={color} allowFontScaling={false} style={styles.label}>
+                {route.name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

@@ -33,6 +33,7 @@ export const lightColors = {
   onWarningContainer: '#7A6118',
   errorContainer: '#FDECEC',
   onErrorContainer: '#A03333',
+  errorBorder: '#EDB4B4',
   infoContainer: '#F2EEFF',
   onInfoContainer: '#5440B5',
   surfaceRaised: '#FFFFFF',
@@ -60,6 +61,7 @@ export const darkColors = {
   onWarningContainer: '#F0D27A',
   errorContainer: '#3D1E25',
   onErrorContainer: '#FF9D9D',
+  errorBorder: '#703640',
   infoContainer: '#2A2650',
   onInfoContainer: '#BFB4FF',
   surfaceRaised: '#2B4670',
@@ -67,3 +69,6 @@ export const darkColors = {
   onControl: '#10284A',
   backdrop: '#000000',
 };
+
+/** Backgrounds for the white initials of a business that has no logo. */
+export const logoColors = ['#17708A', '#187A5A', '#5440B5', '#B8452C', '#24508C'];

@@ -1,3 +1,4 @@
+export { logoColors } from './colors';
 export { createThemedStyles } from './createThemedStyles';
 export { getTileShape, radius, sizes, spacing } from './layout';
 export { fontAssets, textStyles } from './typography';

@@ -13,7 +13,7 @@ export function describeDeletionRefunds({ isRefundable, items }, currencyDigits)
     const value = formatRefundValue(refund, currencyDigits);
     const destination = formatRefundDestination(refund);
     if (!isRefundable) {
-      return { isReturned: false, text: `${value} lost, as free cancellation has ended` };
+      return { isReturned: false, text: `${value} lost: too late for a refund` };
     }
     return refund.method === 'card'
       ? { isReturned: true, text: `${value} refunded to ${destination}` }

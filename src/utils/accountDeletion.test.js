@@ -12,7 +12,7 @@ describe('describeDeletionRefunds', () => {
     const cancellation = createCancellationPreview({ isRefundable: false });
 
     expect(describeDeletionRefunds(cancellation, 2)).toEqual([
-      { isReturned: false, text: '£15.00 lost, as free cancellation has ended' },
+      { isReturned: false, text: '£15.00 lost: too late for a refund' },
     ]);
   });
 

@@ -17,16 +17,16 @@ const CARDS = [
     category: 'court',
     time: 'Sat 10:00',
     title: 'Padel · Court 2',
-    left: 58,
-    top: 78,
+    left: 62,
+    top: 82,
     rotate: '3deg',
   },
   {
     category: 'class',
     time: 'Thu 18:00',
     title: 'Reformer Pilates',
-    left: 18,
-    top: 144,
+    left: 20,
+    top: 150,
     rotate: '-2deg',
   },
 ];
@@ -46,7 +46,7 @@ export function SignInArtwork() {
           <Text variant="overline" color="onBrandAccent" allowFontScaling={false}>
             {time}
           </Text>
-          <Text variant="label" color="onBrand" allowFontScaling={false}>
+          <Text variant="headline" color="onBrand" allowFontScaling={false}>
             {title}
           </Text>
         </HeroCard>
@@ -56,11 +56,11 @@ export function SignInArtwork() {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  artwork: { alignSelf: 'center', width: 308, height: 246 },
+  artwork: { alignSelf: 'center', width: 330, height: 260 },
   card: {
     position: 'absolute',
-    width: 250,
-    height: 98,
+    width: 268,
+    height: 106,
     padding: spacing.m,
     borderWidth: 1,
     borderColor: colors.onBrandTrack,

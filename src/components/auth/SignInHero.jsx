@@ -8,7 +8,7 @@ import { Text } from '../Text';
 import { SignInArtwork } from './SignInArtwork';
 
 // On a shorter window the artwork would push the form out of view.
-const MIN_WINDOW_HEIGHT_FOR_ARTWORK = 780;
+const MIN_WINDOW_HEIGHT_FOR_ARTWORK = 800;
 const MIN_WINDOW_WIDTH_FOR_FULL_TAGLINE = 350;
 
 /** The navy top of Sign in: the logo, the artwork and the tagline. */

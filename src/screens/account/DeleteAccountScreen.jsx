@@ -45,9 +45,10 @@ export function DeleteAccountScreen() {
         {({ businesses, savedCardCount }) => (
           <>
             <Notice
-              tone="warning"
+              tone="error"
+              icon="alert-outline"
               title="This can’t be undone"
-              message="It closes your account at every place on Passfold."
+              message="It closes your account at every place."
             />
             {businesses.map((preview) => (
               <BusinessDeletionPreview key={preview.business.id} {...preview} />
