@@ -67,7 +67,7 @@ export function QueryList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xxs, paddingHorizontal: sizes.screenPadding },
+  content: { flexGrow: 1, paddingTop: spacing.xxs, paddingHorizontal: sizes.screenPadding },
   header: { gap: spacing.s, marginBottom: spacing.s },
   separator: { height: spacing.s },
   footer: { marginTop: spacing.s },

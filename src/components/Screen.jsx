@@ -38,12 +38,12 @@ export function Screen({
       keyboardVerticalOffset={footer ? Math.min(0, spacing.m - insets.bottom) : 0}
       style={[styles.screen, !hero && { paddingTop: insets.top + spacing.s }]}
     >
-      {header && <View style={styles.header}>{header}</View>}
+      {header && <View style={[styles.header, isScrolled && styles.dividedHeader]}>{header}</View>}
       {isScrollable ? (
         <ScreenScrollView
           hero={hero}
           hasFooter={Boolean(footer)}
-          onScroll={hero ? handleScroll : undefined}
+          onScroll={handleScroll}
           scrollEventThrottle={16}
           {...scrollViewProps}
         >
@@ -60,6 +60,13 @@ export function Screen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { gap: spacing.s, paddingHorizontal: sizes.screenPadding, paddingBottom: spacing.xs },
+  header: {
+    gap: spacing.s,
+    paddingHorizontal: sizes.screenPadding,
+    paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.background,
+  },
+  dividedHeader: { borderBottomColor: colors.border },
   body: { flex: 1 },
 }));

@@ -1,7 +1,9 @@
 import { getHome } from '../api/home';
 import { useBusinessQuery } from './useApiQuery';
 
+export const HOME_QUERY = { queryKey: ['home'], request: getHome, persistence: 'always' };
+
 /** Returns the query of Home. It holds every upcoming booking in full, for offline use. */
 export function useHome() {
-  return useBusinessQuery({ queryKey: ['home'], request: getHome, persistence: 'always' });
+  return useBusinessQuery(HOME_QUERY);
 }

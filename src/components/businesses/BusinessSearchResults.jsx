@@ -5,6 +5,7 @@ import { useBusinessSearch } from '../../hooks/useBusinessSearch';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOpenBusiness } from '../../hooks/useOpenBusiness';
 import { useTheme } from '../../theme';
+import { joinDetails } from '../../utils/text';
 import { BusinessLogo } from '../BusinessLogo';
 import { EmptyView } from '../EmptyView';
 import { ErrorNotice } from '../ErrorNotice';
@@ -56,7 +57,7 @@ export function BusinessSearchResults({ searchText, onClearSearch }) {
                 key={business.id}
                 leading={<BusinessLogo business={business} />}
                 title={business.name}
-                subtitle={business.town}
+                subtitle={joinDetails(business.town, business.address)}
                 trailing={renderStatus(business)}
                 isDisabled={!isOnline}
                 onPress={() =>

@@ -2,29 +2,33 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { formatDayTime } from '../../utils/dateTime';
-import { joinDetails } from '../../utils/text';
 import { Card } from '../Card';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { NotificationIcon } from './NotificationIcon';
 
-/** One notification in the inbox. Without `onPress` it is not a button. */
+/** One notification in the inbox. That of a removed business has no `businessName` or `onPress`. */
 export function InboxItem({ notification, businessName, now, onPress }) {
-  const receivedAt = formatDayTime(Date.parse(notification.createdAt), now);
-
   return (
-    <Card onPress={onPress} style={styles.item}>
-      <NotificationIcon type={notification.type} />
-      <View style={styles.content}>
-        <View style={styles.titleRow}>
-          <Text variant="headline" style={styles.title}>
-            {notification.title}
+    <Card onPress={onPress}>
+      <View style={styles.header}>
+        <NotificationIcon type={notification.type} />
+        <View style={styles.sender}>
+          {Boolean(businessName) && (
+            <Text variant="label" color="link" numberOfLines={1}>
+              {businessName}
+            </Text>
+          )}
+          <Text variant="caption" color="textSecondary">
+            {formatDayTime(Date.parse(notification.createdAt), now)}
           </Text>
-          {!notification.isRead && <Tag tone="accent" label="New" />}
         </View>
-        <Text variant="caption">{notification.body}</Text>
+        {!notification.isRead && <Tag tone="accent" label="New" />}
+      </View>
+      <View style={styles.message}>
+        <Text variant="headline">{notification.title}</Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails(businessName, receivedAt)}
+          {notification.body}
         </Text>
       </View>
     </Card>
@@ -32,8 +36,7 @@ export function InboxItem({ notification, businessName, now, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row' },
-  content: { flex: 1, gap: spacing.xxs },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  sender: { flex: 1 },
+  message: { gap: spacing.xxs },
 });

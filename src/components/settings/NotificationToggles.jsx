@@ -47,7 +47,7 @@ export function NotificationToggles({ savedPrefs }) {
         {renderToggle('chargeRequests', 'Charge requests')}
       </RowGroup>
       <Text variant="caption" color="textSecondary">
-        These apply to push and email. Your inbox gets everything.
+        For push and email. Your inbox gets everything.
       </Text>
       {isLeadTimeSheetOpen && (
         <LeadTimeSheet prefs={prefs} onClose={() => setIsLeadTimeSheetOpen(false)} />

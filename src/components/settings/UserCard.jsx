@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Avatar } from '../Avatar';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
+import { Text } from '../Text';
 
 /** The signed-in user. Pressing it opens their profile. */
 export function UserCard({ user }) {
@@ -13,10 +14,13 @@ export function UserCard({ user }) {
       <ListRow
         leading={<Avatar name={user.name} tone="brand" />}
         title={user.name || 'Add your name'}
-        subtitle={user.email}
         accessibilityHint="Opens your profile"
         onPress={() => navigation.navigate('Profile')}
-      />
+      >
+        <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+          {user.email}
+        </Text>
+      </ListRow>
     </RowGroup>
   );
 }
