@@ -95,13 +95,15 @@ func TestSecondCodeWithinThirtySecondsIsRefused(t *testing.T) {
 	assert.Equal(t, "1", response.Header.Get("Retry-After"))
 }
 
-func TestConcurrentCodeRequestsSendOneEmail(t *testing.T) {
+func TestConcurrentResendsSendOneMoreEmail(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
+	requestCode(server, userEmail)
+	server.AdvanceClock(30 * time.Second)
 
-	apitest.SendConcurrently(8, func(int) *apitest.Response { return postCodeRequest(server, userEmail) })
+	apitest.SendConcurrently(20, func(int) *apitest.Response { return postCodeRequest(server, userEmail) })
 
-	assert.Len(t, server.ListEmails(userEmail), 1)
+	assert.Len(t, server.ListEmails(userEmail), 2)
 }
 
 func TestEleventhCodeWaitsUntilFirstIsOneHourOld(t *testing.T) {
