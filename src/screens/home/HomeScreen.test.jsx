@@ -56,7 +56,7 @@ describe('the content of Home', () => {
     await renderHome({ chargeRequests: [createChargeRequest()] });
 
     expect(await screen.findByText('Approve £20.00?')).toBeVisible();
-    expect(screen.getByText('Mat hire · expires in 2 days')).toBeVisible();
+    expect(screen.getByText('Mat hire Expires in 2 days')).toBeVisible();
   });
 
   it('shows an unsigned waiver', async () => {
