@@ -1,11 +1,11 @@
 import { isRunningInExpoGo } from 'expo';
-import { NativeModules } from 'react-native';
+import { TurboModuleRegistry } from 'react-native';
 
 import { phoneServices } from '../src/services/phoneServices';
 import { fakeCalendar } from './fakes/fakeCalendar';
 import { registerDevApp } from './registerDevApp';
 
-const bundleUrl = NativeModules.SourceCode.getConstants().scriptURL;
+const bundleUrl = TurboModuleRegistry.getEnforcing('SourceCode').getConstants().scriptURL;
 
 registerDevApp({
   // The machine that serves the bundle also runs the dev server.

@@ -71,6 +71,16 @@ it.each(['charge_request', 'ready'])('reloads Home after a %s event', async (typ
   expect(await screen.findByText('Approve £20.00?')).toBeOnTheScreen();
 });
 
+it('reloads once for a burst of events', async () => {
+  const { server } = await renderApp();
+  server.setRoute('GET /home', createHome({ chargeRequests: [createChargeRequest()] }));
+
+  await server.sendLiveEvent({ type: 'wallet' }, { type: 'charge_request' });
+
+  await screen.findByText('Approve £20.00?');
+  expect(server.getRequests('GET /home')).toHaveLength(2);
+});
+
 it('disconnects in the background', async () => {
   const { server, phone } = await renderApp();
 

@@ -2,6 +2,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   createBooking,
+  createBookingSummary,
+  createBusiness,
   createHome,
   createPack,
   createScheduleDay,
@@ -23,8 +25,8 @@ async function openTab(name) {
 }
 
 /** Views Home and Schedule online, waits for the cache to reach storage, and starts again offline. */
-async function startOffline() {
-  const app = await renderApp({ tab: 'Schedule', routes: ROUTES });
+async function startOffline(routes) {
+  const app = await renderApp({ tab: 'Schedule', routes: { ...ROUTES, ...routes } });
   await waitFor(async () => expect(await app.phone.getStoredText()).toContain('Hot Yoga'));
   await app.phone.setIsConnected(false);
   await app.restartApp();
@@ -62,6 +64,21 @@ it('lists the businesses', async () => {
 
   expect(await screen.findByText('Your places')).toBeOnTheScreen();
   expect(screen.getByText('Northside Studio')).toBeOnTheScreen();
+});
+
+it('has the codes of a business that was never opened', async () => {
+  const spa = createBusiness({
+    id: 'business-2',
+    name: 'Linden Spa',
+    nextBooking: createBookingSummary(),
+  });
+  await startOffline({ 'GET /businesses': { items: [createBusiness(), spa] } });
+  await pressButton(/switch place/);
+
+  await pressButton(/Linden Spa.*Vinyasa Flow/);
+
+  expect(await screen.findByRole('button', { name: 'Linden Spa, switch place' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Show code' })).toBeOnTheScreen();
 });
 
 it('shows a viewed schedule day with Book disabled', async () => {

@@ -33,8 +33,10 @@ export function createFakeWebSocket(isServerReachable) {
   return {
     WebSocket: FakeWebSocket,
     getOpenSockets,
-    sendLiveEvent: (event) =>
-      forEachOpenSocket((socket) => socket.onmessage({ data: JSON.stringify(event) })),
+    sendLiveEvent: (...events) =>
+      forEachOpenSocket((socket) =>
+        events.forEach((event) => socket.onmessage({ data: JSON.stringify(event) })),
+      ),
     closeSockets: (code = ABNORMAL_CLOSE_CODE) => forEachOpenSocket((socket) => socket.close(code)),
   };
 }

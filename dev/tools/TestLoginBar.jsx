@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Text } from '../../src/components/Text';
@@ -24,11 +24,7 @@ export function TestLoginBar() {
       <Text variant="overline" color="onInfoContainer" style={styles.title}>
         {signIn.error?.message ?? title}
       </Text>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.logins}
-      >
+      <View style={styles.logins}>
         {demo?.logins.map(({ email, name, description }) => (
           <Touchable
             key={email}
@@ -37,12 +33,12 @@ export function TestLoginBar() {
             style={styles.login}
           >
             <Text variant="captionStrong">{name || email}</Text>
-            <Text variant="small" color="textSecondary" numberOfLines={3}>
+            <Text variant="small" color="textSecondary" numberOfLines={2}>
               {description}
             </Text>
           </Touchable>
         ))}
-      </ScrollView>
+      </View>
     </SafeAreaView>
   );
 }
@@ -50,9 +46,9 @@ export function TestLoginBar() {
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { gap: spacing.xxs, paddingVertical: spacing.xs, backgroundColor: colors.infoContainer },
   title: { paddingHorizontal: spacing.s },
-  logins: { gap: spacing.xs, paddingHorizontal: spacing.s },
+  logins: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.s },
   login: {
-    width: 116,
+    flex: 1,
     padding: spacing.xs,
     borderRadius: radius.tile,
     backgroundColor: colors.surface,

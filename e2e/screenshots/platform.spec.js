@@ -21,7 +21,7 @@ test('banner', async ({ page, backend, business, customer }) => {
       pushToken: registration.postDataJSON().pushToken,
       title: 'A place opened up',
       body: 'Hot Yoga, today at 19:15. Claim it within 15 minutes.',
-      data: { type: 'waitlist' },
+      data: { type: 'waitlist', businessId: business.id },
     });
   }
 

@@ -7,5 +7,13 @@ import { createContext } from 'react';
  * @typedef {{http: import('./httpClient').HttpClient, queryKey: unknown[]}} ApiScope
  */
 
-/** @type {import('react').Context<{anonymous: ApiScope, user: ApiScope, business: ApiScope}>} */
+/**
+ * @typedef {object} ApiScopes
+ * @property {ApiScope} anonymous
+ * @property {ApiScope} user
+ * @property {ApiScope} business The active business.
+ * @property {(businessId: string) => ApiScope} createBusinessScope
+ */
+
+/** @type {import('react').Context<ApiScopes>} */
 export const ApiScopesContext = createContext(null);

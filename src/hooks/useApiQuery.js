@@ -47,7 +47,11 @@ const PAGING_OPTIONS = {
   select: ({ pages }) => pages.flatMap(selectItems),
 };
 
-function buildQueryOptions(scope, { queryKey, request, persistence, ...options }) {
+/**
+ * @param {import('../api/ApiScopesContext').ApiScope} scope
+ * @param {ApiQueryOptions} options
+ */
+export function buildQueryOptions(scope, { queryKey, request, persistence, ...options }) {
   return {
     queryKey: [...scope.queryKey, ...queryKey],
     queryFn: ({ pageParam }) => request(scope.http, pageParam),

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 
 import { useBusinessCache, useUserCache } from './useApiCache';
 import { useApiScopes } from './useApiScopes';
@@ -7,11 +8,13 @@ import { listNotifications } from '../api/notifications';
 import { useAuthStore } from '../stores/authStore';
 import { showBanner } from '../stores/bannerStore';
 
+const BATCH_DELAY_MS = 100;
+
 /** Returns a function that brings the cache and the banners up to date with one `LiveEvent`. */
 export function useLiveEventHandler() {
   const queryClient = useQueryClient();
   const scopes = useApiScopes();
-  const userCache = useUserCache();
+  const scheduleRefetch = useBatchedRefetch();
   const businessCache = useBusinessCache();
 
   return function handleLiveEvent(event) {
@@ -25,12 +28,25 @@ export function useLiveEventHandler() {
         break;
       case 'notification':
         showNotificationBanner(scopes.user.http, event.notificationId);
-        userCache.invalidate();
+        scheduleRefetch();
         break;
       // A change to the user's own records, or `ready`, which follows a time without events.
       default:
-        userCache.invalidate();
+        scheduleRefetch();
     }
+  };
+}
+
+/** One action raises several events, such as `booking`, `wallet` and `notification`. */
+function useBatchedRefetch() {
+  const userCache = useUserCache();
+  const timerRef = useRef(null);
+
+  useEffect(() => () => clearTimeout(timerRef.current), []);
+
+  return function scheduleRefetch() {
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(() => userCache.invalidate(), BATCH_DELAY_MS);
   };
 }
 

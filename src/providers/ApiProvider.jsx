@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { ApiScopesContext } from '../api/ApiScopesContext';
 import { createHttpClient } from '../api/httpClient';
@@ -15,39 +15,53 @@ const CONNECTION_ERROR_CODES = ['network_error', 'timeout', 'service_unavailable
 /** Provides the API scopes of the signed-in user and the active business. */
 export function ApiProvider({ children }) {
   const { token, userId } = useAuthStore((state) => state.credentials) ?? {};
-  const businessId = useActiveBusinessId();
-  const anonymousHttp = useHttpClient();
-  const userHttp = useHttpClient(token);
-  const businessHttp = useHttpClient(token, businessId);
-  useConnectionMonitor(anonymousHttp);
+  const activeBusinessId = useActiveBusinessId();
+  const createClient = useHttpClientFactory();
 
-  const scopes = useMemo(
+  const userScopes = useMemo(
     () => ({
-      anonymous: { http: anonymousHttp, queryKey: [] },
-      user: { http: userHttp, queryKey: ['user', userId] },
-      business: { http: businessHttp, queryKey: ['user', userId, 'business', businessId] },
+      anonymous: { http: createClient(), queryKey: [] },
+      user: { http: createClient(token), queryKey: ['user', userId] },
+      createBusinessScope: (businessId) => ({
+        http: createClient(token, businessId),
+        queryKey: ['user', userId, 'business', businessId],
+      }),
     }),
-    [anonymousHttp, businessHttp, businessId, userHttp, userId],
+    [createClient, token, userId],
   );
+  const scopes = useMemo(
+    () => ({ ...userScopes, business: userScopes.createBusinessScope(activeBusinessId) }),
+    [activeBusinessId, userScopes],
+  );
+  useConnectionMonitor(scopes.anonymous.http);
 
   return <ApiScopesContext value={scopes}>{children}</ApiScopesContext>;
 }
 
-function useHttpClient(token, businessId) {
+function useHttpClientFactory() {
   const { server } = useServices();
   const queryClient = useQueryClient();
   const clearUserData = useClearUserData();
 
-  return useMemo(() => {
-    function onError({ code }) {
-      if (CONNECTION_ERROR_CODES.includes(code)) {
-        recheckConnection(queryClient);
-      } else if (code === 'unauthenticated' && isCurrentToken(token)) {
-        clearUserData();
+  return useCallback(
+    (token, businessId) => {
+      function onError({ code }) {
+        if (CONNECTION_ERROR_CODES.includes(code)) {
+          recheckConnection(queryClient);
+        } else if (code === 'unauthenticated' && isCurrentToken(token)) {
+          clearUserData();
+        }
       }
-    }
-    return createHttpClient({ server, token, businessId, onServerTime: recordServerTime, onError });
-  }, [businessId, clearUserData, queryClient, server, token]);
+      return createHttpClient({
+        server,
+        token,
+        businessId,
+        onServerTime: recordServerTime,
+        onError,
+      });
+    },
+    [clearUserData, queryClient, server],
+  );
 }
 
 /** A late response to an earlier auth session must not end the current one. */

@@ -14,7 +14,7 @@ import { NotificationIcon } from './NotificationIcon';
 const DISPLAY_DURATION_MS = 6_000;
 
 /** A notification that slides in. It leaves after a while, or on a swipe up or a press. */
-export function Banner({ notification, onOpen }) {
+export function Banner({ notification, businessName, onOpen }) {
   const styles = useStyles();
   const { id, type, title, body } = notification;
   useAnnouncement(`${title}\n${body}`);
@@ -38,16 +38,21 @@ export function Banner({ notification, onOpen }) {
         <Touchable onPress={handlePress} style={styles.content}>
           <NotificationIcon type={type} />
           <View style={styles.texts}>
-            <Text variant="label" color="onBrand" numberOfLines={2}>
+            {businessName && (
+              <Text variant="overline" color="onAccentContainer" numberOfLines={1}>
+                {businessName}
+              </Text>
+            )}
+            <Text variant="label" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="caption" color="onBrandSecondary" numberOfLines={3}>
+            <Text variant="caption" color="textSecondary" numberOfLines={3}>
               {body}
             </Text>
           </View>
         </Touchable>
         <Touchable aria-label="Dismiss notification" onPress={dismiss} style={styles.closeButton}>
-          <Icon name="close" size={20} color="onBrandSecondary" />
+          <Icon name="close" size={20} color="textSecondary" />
         </Touchable>
       </Animated.View>
     </GestureDetector>
@@ -58,7 +63,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   banner: {
     flexDirection: 'row',
     borderRadius: radius.card,
-    backgroundColor: colors.brand,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
     ...shadows.floating,
   },
   content: {

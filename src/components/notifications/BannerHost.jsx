@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBusinesses } from '../../hooks/useBusinesses';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
 import { useBannerStore } from '../../stores/bannerStore';
 import { spacing } from '../../theme';
@@ -10,11 +11,20 @@ import { Banner } from './Banner';
 export function BannerHost() {
   const insets = useSafeAreaInsets();
   const notification = useBannerStore((state) => state.queue[0]);
+  const { data: businesses } = useBusinesses();
+  const business = businesses?.find(({ id }) => id === notification?.businessId);
   const openNotification = useOpenNotification();
 
   return (
     <View style={[styles.host, { top: insets.top + spacing.xs }]}>
-      {notification && <Banner key={notification.id} notification={notification} onOpen={openNotification} />}
+      {notification && (
+        <Banner
+          key={notification.id}
+          notification={notification}
+          businessName={business?.name}
+          onOpen={openNotification}
+        />
+      )}
     </View>
   );
 }
