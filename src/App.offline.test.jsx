@@ -75,7 +75,7 @@ it('has the codes of a business that was never opened', async () => {
   await startOffline({ 'GET /businesses': { items: [createBusiness(), spa] } });
   await pressButton(/switch place/);
 
-  await pressButton(/Linden Spa.*Vinyasa Flow/);
+  await pressButton(/^Linden Spa/);
 
   expect(await screen.findByRole('button', { name: 'Linden Spa, switch place' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Show code' })).toBeOnTheScreen();

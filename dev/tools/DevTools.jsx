@@ -1,6 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Icon } from '../../src/components/Icon';
@@ -29,7 +29,7 @@ export function DevTools({ devApi, services, children }) {
 
   return (
     <SafeAreaProvider style={styles.window}>
-      <View style={styles.phone}>
+      <GestureHandlerRootView style={styles.phone}>
         {children}
         <QueryClientProvider client={queryClient}>
           <DevToolsContext value={{ devApi, services, closePanel: () => setIsPanelOpen(false) }}>
@@ -44,7 +44,7 @@ export function DevTools({ devApi, services, children }) {
             {isPanelOpen && <DevPanel initialSectionName={isSignedIn ? 'Staff' : 'Emails'} />}
           </DevToolsContext>
         </QueryClientProvider>
-      </View>
+      </GestureHandlerRootView>
     </SafeAreaProvider>
   );
 }

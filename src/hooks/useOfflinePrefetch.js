@@ -1,12 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getHome } from '../api/home';
 import { buildQueryOptions } from './useApiQuery';
 import { useApiScopes } from './useApiScopes';
 import { useBusinesses } from './useBusinesses';
-
-const HOME_QUERY = { queryKey: ['home'], request: getHome, persistence: 'always' };
+import { HOME_QUERY } from './useHome';
 
 /** Stores Home, and so the check-in codes, of every business at which the user has a booking. */
 export function useOfflinePrefetch() {

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 
 import { BannerHost } from '../components/notifications/BannerHost';
+import { SheetUnderlay } from '../components/SheetUnderlay';
 import { useAuthStore } from '../stores/authStore';
 import { useNavigationColors } from '../theme';
 import { RootNavigator } from './RootNavigator';
@@ -23,7 +24,9 @@ export function Navigation() {
       documentTitle={{ enabled: false }}
     >
       <BottomSheetModalProvider>
-        <RootNavigator isSignedIn={Boolean(userId)} />
+        <SheetUnderlay>
+          <RootNavigator isSignedIn={Boolean(userId)} />
+        </SheetUnderlay>
         {userId && <SignedInListeners navigationRef={navigationRef} />}
       </BottomSheetModalProvider>
       {userId && <BannerHost />}

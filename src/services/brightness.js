@@ -1,7 +1,8 @@
 import * as Brightness from 'expo-brightness';
 import { Platform } from 'react-native';
 
-/** The level before `raise`, or null while the screen is not raised. */
+// iOS changes the system's level, so the level before `raise` is kept here. Android overrides the
+// level for this app's window alone.
 let originalLevel = null;
 let lastChange = Promise.resolve();
 
@@ -18,19 +19,17 @@ function enqueueChange(change) {
 }
 
 async function raiseLevel() {
-  originalLevel ??= await Brightness.getBrightnessAsync();
+  if (Platform.OS === 'ios') {
+    originalLevel ??= await Brightness.getBrightnessAsync();
+  }
   await Brightness.setBrightnessAsync(1);
 }
 
 async function restoreLevel() {
-  if (originalLevel === null) {
-    return;
-  }
-  // Android overrides the level for this app's window alone; iOS changes the system's level.
   if (Platform.OS === 'android') {
     await Brightness.restoreSystemBrightnessAsync();
-  } else {
+  } else if (originalLevel !== null) {
     await Brightness.setBrightnessAsync(originalLevel);
+    originalLevel = null;
   }
-  originalLevel = null;
 }

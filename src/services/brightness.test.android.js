@@ -3,7 +3,6 @@ import * as Brightness from 'expo-brightness';
 import { brightness } from './brightness';
 
 jest.mock('expo-brightness', () => ({
-  getBrightnessAsync: async () => 0.4,
   setBrightnessAsync: jest.fn(),
   restoreSystemBrightnessAsync: jest.fn(),
 }));
