@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -35,7 +36,7 @@ export function ListRow({
   style,
   ...containerProps
 }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
 

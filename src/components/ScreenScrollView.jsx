@@ -1,4 +1,5 @@
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { useRefreshControlProps } from '../hooks/useRefreshControlProps';
@@ -19,6 +20,7 @@ export function ScreenScrollView({
   children,
   ...scrollViewProps
 }) {
+  const insets = useSafeAreaInsets();
   const { contentInset } = useBottomInsets();
   const refreshControlProps = useRefreshControlProps(onRefresh);
 
@@ -27,7 +29,11 @@ export function ScreenScrollView({
       // Lets a hardware keyboard scroll content that has no control.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl progressViewOffset={hero ? insets.top : 0} {...refreshControlProps} />
+        )
+      }
       contentContainerStyle={styles.container}
       {...scrollViewProps}
     >

@@ -2,6 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { sizes, spacing } from '../theme';
 import { SheetContext } from './SheetContext';
@@ -16,7 +17,9 @@ import { Text } from './Text';
 export function Sheet({ isOpen, onClose, title, subtitle, trailing, children }) {
   const { barInset } = useBottomInsets();
   const isScreenFocused = useIsFocused();
-  if (!isOpen || !isScreenFocused) {
+  const isVisible = isOpen && isScreenFocused;
+  useAnnouncement(isVisible && title);
+  if (!isVisible) {
     return null;
   }
 
@@ -26,6 +29,8 @@ export function Sheet({ isOpen, onClose, title, subtitle, trailing, children }) 
         <View
           role="dialog"
           aria-label={title}
+          // A flattened view would not receive the escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: barInset }]}
         >

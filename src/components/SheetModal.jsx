@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
+import { registerOpenSheet } from '../stores/sheetStore';
 import { createThemedStyles, radius, spacing } from '../theme';
 
 /** Keeps VoiceOver inside the sheet. */
@@ -47,6 +48,7 @@ export function SheetModal({ onClose, children }) {
   const modalRef = useRef(null);
   const insets = useSafeAreaInsets();
   useAndroidBackButton(onClose);
+  useEffect(() => registerOpenSheet(), []);
 
   useEffect(() => {
     const modal = modalRef.current;

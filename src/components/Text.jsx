@@ -1,9 +1,10 @@
 import { Text as NativeText } from 'react-native';
 
+import { MAX_FONT_SCALE } from '../hooks/useFontScale';
 import { textStyles, useTheme } from '../theme';
 
 // Large styles scale less, as the system's own titles do, so that a word still fits on a line.
-const MAX_FONT_SCALES = { amount: 1.2, display: 1.4, title: 1.6 };
+const MAX_FONT_SCALE_BY_VARIANT = { amount: 1.2, display: 1.4, title: 1.6 };
 
 /**
  * Text in one of the theme's styles.
@@ -18,7 +19,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { MAX_FONT_SCALE } from '../hooks/useFontScale';
 import { createThemedStyles, radius, sizes, spacing, textStyles, useTheme } from '../theme';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
@@ -64,7 +65,7 @@ export function TextField({
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           onFocus={handleFocus}
           onBlur={handleBlur}

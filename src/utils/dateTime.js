@@ -1,6 +1,8 @@
-import { TZDate } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
+import { constructFrom } from 'date-fns/constructFrom';
 import { format } from 'date-fns/format';
+
+import { OffsetDate } from './OffsetDate';
 
 /**
  * An RFC 3339 string is shown in the UTC offset that it carries, which is its business's. Epoch
@@ -17,7 +19,7 @@ export function toZonedDate(timestamp) {
     return new Date(timestamp);
   }
   const offset = timestamp.endsWith('Z') ? '+00:00' : timestamp.slice(-6);
-  return new TZDate(Date.parse(timestamp), offset);
+  return new OffsetDate(Date.parse(timestamp), offset);
 }
 
 /** "GMT+9", or null when the phone has the same offset at that instant. */
@@ -43,9 +45,14 @@ export function formatTimeRange(startsAt, endsAt) {
   return `${formatTime(startsAt)}–${formatZonedTime(endsAt)}`;
 }
 
+/** Counts the days from 1 January 1970 to the calendar day of `date`, in its own zone. */
+function getEpochDay(date) {
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / millisecondsInDay;
+}
+
 function findRelativeDayName(timestamp, now) {
-  // date-fns counts calendar days in the zone of its first argument.
-  return now && RELATIVE_DAY_NAMES[differenceInCalendarDays(toZonedDate(timestamp), now)];
+  const date = toZonedDate(timestamp);
+  return now && RELATIVE_DAY_NAMES[getEpochDay(date) - getEpochDay(constructFrom(date, now))];
 }
 
 /** "Thu 14 Jan". Given `now`, "Yesterday", "Today" or "Tomorrow" where one applies. */

@@ -80,3 +80,11 @@ describe('dates just after midnight in the timestamp’s offset', () => {
     expect(formatTimestamp('2027-01-01T00:30:00+09:00')).toBe(expected);
   });
 });
+
+it('formats without Intl.DateTimeFormat, which is slow to reject an offset on Hermes', () => {
+  const constructFormat = jest.spyOn(Intl, 'DateTimeFormat');
+
+  formatInlineDayTime('2027-01-14T18:00:00+05:20', Date.parse('2027-01-14T09:00:00Z'));
+
+  expect(constructFormat).not.toHaveBeenCalled();
+});

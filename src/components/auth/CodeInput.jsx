@@ -36,7 +36,6 @@ export function CodeInput({ value, onChange, isInvalid }) {
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         style={styles.input}
