@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBooking } from './factories';
+import { createBooking, createOrder } from './factories';
 import { renderApp } from './renderApp';
 
 /** Opens Booking detail for `booking` and waits for its ticket. Other options go to `renderApp`. */
 export async function renderBookingDetail({ booking = createBooking(), routes, ...options } = {}) {
   const environment = await renderApp({
     route: { name: 'BookingDetail', params: { bookingId: booking.id } },
-    routes: { 'GET /bookings/:id': booking, ...routes },
+    routes: { 'GET /bookings/:id': booking, 'GET /orders/:id': createOrder(), ...routes },
     ...options,
   });
   await screen.findByText(booking.session.title);

@@ -7,6 +7,11 @@ import { RowGroup } from '../RowGroup';
 import { Sheet } from '../Sheet';
 import { ParticipantRow } from './ParticipantRow';
 
+const UNPAID_TERMS_BY_PRICING_UNIT = {
+  participant: 'A place that isn’t paid for in time is freed. The rest of the booking stands.',
+  booking: 'Whoever booked has covered every share, and gets each one back as it’s paid.',
+};
+
 /** Summarises the party of a `booking`, and opens a sheet with each participant's payment. */
 export function BookingPartyRow({ booking, now }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -26,10 +31,7 @@ export function BookingPartyRow({ booking, now }) {
         isOpen={isSheetOpen}
         onClose={closeSheet}
         title="Who’s coming"
-        subtitle={
-          isAnyAwaiting &&
-          'A place that isn’t paid for in time is freed. The rest of the booking stands.'
-        }
+        subtitle={isAnyAwaiting && UNPAID_TERMS_BY_PRICING_UNIT[booking.session.pricingUnit]}
       >
         <RowGroup>
           {booking.participants.map((participant) => (

@@ -58,6 +58,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   image: {
     aspectRatio: SIGNATURE_ASPECT_RATIO,
     borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.paper,
   },
 }));

@@ -44,6 +44,7 @@ export function EntitlementList({ types, header, actions, empty }) {
       <QueryView
         query={walletQuery}
         skeleton={SKELETON}
+        offlineMessage="Your wallet is read-only."
         isEmpty={() => entitlements.length === 0}
         empty={empty}
       >

@@ -2,7 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { spacing } from '../../theme';
-import { canGiftVoucher, formatValidity } from '../../utils/wallet/entitlements';
+import { joinDetails } from '../../utils/text';
+import {
+  canGiftVoucher,
+  formatCoveredCategories,
+  formatValidity,
+} from '../../utils/wallet/entitlements';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
 import { Ticket } from '../Ticket';
@@ -19,7 +24,7 @@ export function VoucherCard({ entitlement, onPress }) {
           icon="gift-outline"
           tone="accent"
           title={entitlement.name}
-          subtitle={formatValidity(entitlement)}
+          subtitle={joinDetails(formatCoveredCategories(entitlement), formatValidity(entitlement))}
           onPress={onPress}
         />
       }
@@ -36,7 +41,7 @@ export function VoucherCard({ entitlement, onPress }) {
       {canGiftVoucher(entitlement) && (
         <>
           <Text variant="caption" color="textSecondary">
-            It belongs to whoever adds or spends this code first.
+            Whoever uses this code first keeps it.
           </Text>
           <ShareGiftButton voucher={entitlement} variant="tonal" size="small" />
         </>

@@ -1,6 +1,11 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
-import { createBooking, createCancellationPreview } from '../../../test/factories';
+import {
+  createBooking,
+  createCancellationPreview,
+  createOrder,
+  createRefund,
+} from '../../../test/factories';
 import { createErrorResponse, NO_RESPONSE } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
 import { renderBookingDetail } from '../../../test/renderBookingDetail';
@@ -90,6 +95,17 @@ describe('after the cutoff', () => {
 
     expect(await screen.findByText('You cancelled this booking')).toBeOnTheScreen();
     expect(server.getRequests(CANCEL_ROUTE)).toMatchObject([{ body: { isRefundExpected: false } }]);
+  });
+});
+
+describe('a cancelled booking', () => {
+  it('shows what came back', async () => {
+    await renderBookingDetail({
+      booking: createBooking({ status: 'cancelled', cancellationReason: 'cancelled_by_business' }),
+      routes: { 'GET /orders/:id': createOrder({ status: 'refunded', refunds: [createRefund()] }) },
+    });
+
+    expect(await screen.findByText('Back to Visa ···· 4242')).toBeOnTheScreen();
   });
 });
 

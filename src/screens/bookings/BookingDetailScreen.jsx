@@ -5,6 +5,7 @@ import { BookingChangeActions } from '../../components/bookings/BookingChangeAct
 import { BookingDetailFooter } from '../../components/bookings/BookingDetailFooter';
 import { BookingDetailRows } from '../../components/bookings/BookingDetailRows';
 import { BookingTicket } from '../../components/bookings/BookingTicket';
+import { OrderRefunds } from '../../components/bookings/OrderRefunds';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -12,7 +13,7 @@ import { TicketSkeleton } from '../../components/TicketSkeleton';
 import { TitleBar } from '../../components/TitleBar';
 import { useBooking } from '../../hooks/useBooking';
 import { useServerTime } from '../../hooks/useServerTime';
-import { canCancelBooking, isBookingUpcoming } from '../../utils/bookings/bookingRules';
+import { canCancelBooking, hasReceipt, isBookingUpcoming } from '../../utils/bookings/bookingRules';
 
 /** A booking's ticket and everything that the user can do with it. */
 export function BookingDetailScreen({ route }) {
@@ -52,6 +53,9 @@ export function BookingDetailScreen({ route }) {
               <Notice tone="success" title="Booking moved" message="Your code stays the same." />
             )}
             <BookingTicket booking={booking} now={now} />
+            {booking.status === 'cancelled' && hasReceipt(booking) && (
+              <OrderRefunds orderId={booking.orderId} />
+            )}
             <BookingDetailRows booking={booking} now={now} />
             {canCancelBooking(booking, now) && <BookingChangeActions booking={booking} now={now} />}
           </>

@@ -1,5 +1,10 @@
 import { formatDayTime, formatInlineDayTime, formatZonedTime } from '../dateTime';
-import { findUnpaidCaller, getCheckinWindowState, isBeforeCancelCutoff } from './bookingRules';
+import {
+  findUnpaidCaller,
+  getCheckinWindowState,
+  hasReceipt,
+  isBeforeCancelCutoff,
+} from './bookingRules';
 import { describeError } from '../errorMessages';
 import { getParticipantFirstName } from './participants';
 
@@ -34,6 +39,9 @@ export function describeCheckinWindow(booking, now) {
 
 /** Says until when the caller can change `booking` at no cost. */
 export function describeChangeTerms(booking, now) {
+  if (!hasReceipt(booking)) {
+    return 'You can leave until the start';
+  }
   const cutoff = formatInlineDayTime(booking.cancelCutoffAt, now);
   if (!isBeforeCancelCutoff(booking, now)) {
     return `Free changes ended ${cutoff}`;
@@ -73,9 +81,7 @@ export function describeCancellationReason(booking, businessName) {
       const bookerName = getParticipantFirstName(booking.participants[0]);
       return {
         title: `${bookerName} cancelled this booking`,
-        message: booking.orderId
-          ? 'Your receipt shows anything that came back.'
-          : 'Nothing was taken from you.',
+        message: 'Your place has been freed.',
       };
     }
   }

@@ -38,11 +38,9 @@ export function describeParty(participants, now) {
 
   if (awaiting.length > 0) {
     const deadline = formatInlineDayTime(awaiting[0].paymentDueAt, now);
-    return {
-      title,
-      subtitle: `${formatParticipantNames(awaiting)} to pay by ${deadline}`,
-      tone: 'info',
-    };
+    const isOnlyCallerAwaiting = awaiting.every(({ isCaller }) => isCaller);
+    const subject = isOnlyCallerAwaiting ? 'Pay' : `${formatParticipantNames(awaiting)} to pay`;
+    return { title, subtitle: `${subject} by ${deadline}`, tone: 'info' };
   }
   if (expired.length > 0) {
     return {

@@ -1,0 +1,11 @@
+import { RefundRows } from './RefundRows';
+import { useActiveBusiness } from '../../hooks/useActiveBusiness';
+import { useOrder } from '../../hooks/useOrders';
+
+/** What came back from the order of a cancelled booking. It renders nothing without a refund. */
+export function OrderRefunds({ orderId }) {
+  const { currencyDigits } = useActiveBusiness();
+  const refunds = useOrder(orderId).data?.refunds ?? [];
+
+  return <RefundRows refunds={refunds} isRefundable currencyDigits={currencyDigits} />;
+}
