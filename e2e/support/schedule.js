@@ -1,0 +1,48 @@
+import { openTab, signIn } from './app';
+import { formatScheduleDate, getSessionDate } from '../../src/utils/schedule/scheduleDates';
+
+export async function openSchedule(page, customer) {
+  await signIn(page, customer);
+  await openTab(page, 'Schedule');
+}
+
+export async function selectSessionDate(page, session) {
+  const dayName = formatScheduleDate(getSessionDate(session), 'EEEE d MMMM');
+  await page.getByRole('radio', { name: dayName }).click();
+}
+
+export function getSessionRow(page, session) {
+  return page.getByRole('button', { name: /^\d\d:\d\d \d/ }).filter({ hasText: session.title });
+}
+
+/** Signs `customer` in and opens Session detail from the Schedule. */
+export async function openSessionDetail(page, customer, session) {
+  await openSchedule(page, customer);
+  await selectSessionDate(page, session);
+  await getSessionRow(page, session).click();
+}
+
+/** Fills in and submits the open companion form. */
+export async function submitCompanion(page, { name, email = '', paysOwn = false }) {
+  await page.getByLabel('Their name').fill(name);
+  await page.getByLabel('Their email').fill(email);
+  await page.getByRole('radio', { name: paysOwn ? 'They pay' : 'I’ll pay' }).click();
+  await page.getByRole('button', { name: 'Add to booking' }).click();
+}
+
+/** Creates a session that another customer's party fills. `freeCapacity` cancels their booking. */
+export async function createFullSession(business, { capacity = 1, ...overrides } = {}) {
+  const session = await business.createSession({ capacity, ...overrides });
+  const booker = await business.createCustomer({ name: 'Robin Vale' });
+  const companions = Array.from({ length: capacity - 1 }, () => ({
+    name: 'Guest',
+    paysOwn: false,
+  }));
+  const booking = await booker.book(session, { companions });
+
+  return {
+    session,
+    freeCapacity: () =>
+      booker.http.post(`/bookings/${booking.id}/cancel`, { isRefundExpected: false }),
+  };
+}
