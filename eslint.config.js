@@ -2,6 +2,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const TEST_FILES = '**/*.test{,.ios,.android}.{js,jsx}';
+
 /** The directories of src/, highest layer first. None imports from a layer above its own. */
 const LAYERS = [
   ['navigation', 'providers'],
@@ -53,7 +55,7 @@ module.exports = defineConfig([
   },
   {
     files: ['index.js', 'src/**/*.{js,jsx}'],
-    ignores: ['**/*.test.{js,jsx}'],
+    ignores: [TEST_FILES],
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, productionZone] }],
       'no-console': 'error',
@@ -64,11 +66,13 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.test.{js,jsx}', 'test/**/*.{js,jsx}'],
+    files: [TEST_FILES, 'test/**/*.{js,jsx}'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
     files: ['**/*.config.js', '.ci/**/*.js', 'e2e/**/*.js'],
     languageOptions: { globals: globals.node },
+    // Playwright requires a destructuring pattern even in a fixture without dependencies.
+    rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] },
   },
 ]);

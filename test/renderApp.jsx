@@ -1,8 +1,8 @@
 import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 
+import { clearAppMemory, createAppEnvironment } from './appEnvironment';
 import { App } from '../src/App';
 import { requestNavigation } from '../src/stores/navigationStore';
-import { clearAppMemory, createAppEnvironment } from './appEnvironment';
 
 /**
  * Renders the whole app, with its real navigation and cache, on a fake server and mock services.

@@ -1,7 +1,7 @@
 import { renderHookAsync } from '@testing-library/react-native';
 
-import { AppProviders } from '../src/providers/AppProviders';
 import { createAppEnvironment } from './appEnvironment';
+import { AppProviders } from '../src/providers/AppProviders';
 
 /**
  * Renders a hook inside the app's providers, without any screen.

@@ -1,8 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { bookSession, createUser, linkUser } from '../api/customers';
 import { advanceClock } from './advanceClock';
+import { bookSession, createUser, linkUser } from '../api/customers';
 
 export const SESSION_ACTIONS = [
   { title: 'Fill it', run: fillSession },

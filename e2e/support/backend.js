@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 import { differenceInSeconds, milliseconds } from 'date-fns';
 
-import { createUniqueEmail, createUser } from '../../dev/api/customers';
-import { createDevApi } from '../../dev/api/devApi';
 import { API_URL } from './addresses';
 import { createBusiness } from './business';
 import { getLocalTime } from './localTime';
+import { createUniqueEmail, createUser } from '../../dev/api/customers';
+import { createDevApi } from '../../dev/api/devApi';
 
 const devApi = createDevApi({ url: API_URL });
 

@@ -1,5 +1,5 @@
-import { matchRoute } from '../../test/routePattern';
 import { API_PORT } from './addresses';
+import { matchRoute } from '../../test/routePattern';
 
 /**
  * Holds the requests that match a pattern such as `GET /bookings/:id`.

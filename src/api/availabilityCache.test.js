@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { createSession } from '../../test/factories';
 import { applyAvailabilityEvent } from './availabilityCache';
+import { createSession } from '../../test/factories';
 
 const QUERY_KEY = ['sessions', 'day'];
 

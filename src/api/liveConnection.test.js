@@ -1,5 +1,5 @@
-import { createFakeServer } from '../../test/fakeServer';
 import { openLiveConnection } from './liveConnection';
+import { createFakeServer } from '../../test/fakeServer';
 
 beforeEach(() => {
   jest.useFakeTimers();

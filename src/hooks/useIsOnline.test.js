@@ -1,9 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { NETWORK_ERROR, TIMEOUT } from '../../test/fakeServer';
-import { renderAppHook } from '../../test/renderAppHook';
 import { useAccount } from './useAccount';
 import { useIsOnline } from './useIsOnline';
+import { NETWORK_ERROR, TIMEOUT } from '../../test/fakeServer';
+import { renderAppHook } from '../../test/renderAppHook';
 
 function useConnectionState() {
   const { error, isSuccess, refetch } = useAccount();
