@@ -1,5 +1,5 @@
 import { openApp, signIn } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
+import { captureState } from '../support/captureState';
 import { createPaymentLink, payWithNewCard } from '../support/checkout';
 import { test } from '../support/fixtures';
 
@@ -17,8 +17,7 @@ async function signInAsCompanion({ page, backend, business, customer }, sessionO
 
 async function captureLink(page, path, { text, name }) {
   await openApp(page, path);
-  await page.getByText(text).waitFor();
-  await captureScreen(page, name);
+  await captureState(page, name, text);
 }
 
 test('a link that is paid', async ({ page, backend, business, customer }) => {
@@ -26,8 +25,7 @@ test('a link that is paid', async ({ page, backend, business, customer }) => {
   await captureLink(page, path, { text: 'invited you', name: 'pay-awaiting' });
 
   await page.getByRole('button', { name: 'Continue to checkout' }).click();
-  await page.getByText('To pay by card').waitFor();
-  await captureScreen(page, 'pay-checkout');
+  await captureState(page, 'pay-checkout', 'To pay by card');
 
   await payWithNewCard(page);
   await page.getByText('You’re in').waitFor();

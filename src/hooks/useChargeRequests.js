@@ -69,6 +69,7 @@ export function useChargeDecision(chargeRequestId) {
     unloadedQuery: queries.find(({ data }) => data === undefined),
     refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
     chargeRequest,
+    updatedAt: query.dataUpdatedAt,
     order: orderQuery.data,
     /** Only for a charge against credit. */
     creditBalance: isCardCharge ? undefined : walletQuery.data?.creditBalance,

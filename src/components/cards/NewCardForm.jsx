@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTokenizeCard } from '../../hooks/useCards';
+import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../theme';
 import {
   cardFormSchema,
@@ -25,7 +26,7 @@ const MIN_SHORT_FIELD_WIDTH = 120;
 
 /** Takes a card's details and calls `onSubmit` with the tokenised card. */
 export function NewCardForm({ onSubmit }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const tokenization = useTokenizeCard();
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(cardFormSchema),

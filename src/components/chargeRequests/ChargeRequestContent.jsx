@@ -43,7 +43,7 @@ export function ChargeRequestContent({ decision, status, now }) {
 
   return (
     <>
-      <OfflineNotice />
+      <OfflineNotice updatedAt={decision.updatedAt} />
       {hasFeedback && <PaymentFeedback progress={progress} />}
       {status === 'approved' && hasSubmittedApproval ? (
         <ConfirmationHeading

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { spacing } from '../../theme';
@@ -13,18 +13,22 @@ import { Price } from '../Price';
 import { Tag } from '../Tag';
 
 const ICONS_BY_METHOD = { card: 'credit-card-outline', credit: 'wallet-outline' };
+// Below this width, in units of unscaled text, the reason needs the icon's room.
+const MIN_ICON_LAYOUT_WIDTH = 350;
 
 /** A row that opens `chargeRequest`. */
 export function ChargeRequestRow({ chargeRequest, now }) {
   const { id, amount, reason, method, expiresAt, createdAt } = chargeRequest;
   const navigation = useNavigation();
   const { formatMoney } = useMoneyFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_ICON_LAYOUT_WIDTH;
   const status = getChargeStatus(chargeRequest, now);
   const isPending = status === 'pending';
 
   return (
     <ListRow
-      icon={ICONS_BY_METHOD[method]}
+      icon={hasIcon ? ICONS_BY_METHOD[method] : undefined}
       tone={isPending ? 'accent' : 'neutral'}
       title={reason}
       subtitle={

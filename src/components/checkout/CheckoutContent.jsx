@@ -13,11 +13,11 @@ function describeKeptHold({ isBooker, participants }) {
 
 /** The body of a loaded `useCheckout`. */
 export function CheckoutContent({ checkout }) {
-  const { booking, quote, cardChoice, progress } = checkout;
+  const { booking, quote, pricing, cardChoice, progress } = checkout;
 
   return (
     <>
-      <OfflineNotice />
+      <OfflineNotice updatedAt={pricing.query.dataUpdatedAt} />
       <PaymentFeedback progress={progress} declineMessage={booking && describeKeptHold(booking)} />
       <CheckoutSubject booking={booking} />
       <QuoteLines lines={quote.lines} booking={booking} />

@@ -12,7 +12,7 @@ function describeTerms(booking, now) {
   }
   return isBeforeCancelCutoff(booking, now)
     ? `Free to cancel until ${formatDayTime(booking.cancelCutoffAt)}`
-    : 'This starts soon, so it can’t be refunded';
+    : 'Free cancellation has ended, so there’s no refund';
 }
 
 export function CheckoutFooter({ checkout }) {

@@ -18,7 +18,7 @@ export function PaymentOptions({ checkout }) {
         <ToggleRow
           icon="infinity"
           title="Use my pass instead"
-          subtitle="It covers this too, and you keep your pack credit"
+          subtitle="Saves your pack credit"
           value={pricing.options.preferPass}
           onChange={pricing.changePreferPass}
           isDisabled={isDisabled}

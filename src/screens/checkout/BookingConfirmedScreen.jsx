@@ -15,6 +15,7 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { SessionSummary } from '../../components/SessionSummary';
 import { Skeleton } from '../../components/Skeleton';
 import { Ticket } from '../../components/Ticket';
+import { TicketSkeleton } from '../../components/TicketSkeleton';
 import { WaiverRow } from '../../components/waivers/WaiverRow';
 import { useBooking } from '../../hooks/useBooking';
 import { useNotificationPrefs } from '../../hooks/useNotificationPrefs';
@@ -92,7 +93,7 @@ export function BookingConfirmedScreen({ navigation, route }) {
         )
       }
     >
-      <QueryView query={bookingQuery}>
+      <QueryView query={bookingQuery} skeleton={<TicketSkeleton />}>
         {(booking) => <BookingConfirmation booking={booking} />}
       </QueryView>
     </Screen>

@@ -6,6 +6,7 @@ import { PaidWithRows } from '../../components/checkout/PaidWithRows';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
+import { TicketSkeleton } from '../../components/TicketSkeleton';
 import { EntitlementCard } from '../../components/wallet/EntitlementCard';
 import { useOrder } from '../../hooks/useOrders';
 
@@ -61,7 +62,7 @@ export function PurchaseConfirmedScreen({ navigation, route }) {
         )
       }
     >
-      <QueryView query={orderQuery}>
+      <QueryView query={orderQuery} skeleton={<TicketSkeleton />}>
         {(order) => (
           <>
             <ConfirmationHeading overline="Purchase confirmed" title={title} message={message} />
