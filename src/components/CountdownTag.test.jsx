@@ -1,7 +1,7 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
 
-import { recordServerTime } from '../stores/clockStore';
 import { CountdownTag } from './CountdownTag';
+import { recordServerTime } from '../stores/clockStore';
 
 describe('CountdownTag', () => {
   beforeEach(async () => {

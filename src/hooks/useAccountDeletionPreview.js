@@ -1,5 +1,5 @@
-import { getAccountDeletionPreview } from '../api/account';
 import { useUserQuery } from './useApiQuery';
+import { getAccountDeletionPreview } from '../api/account';
 
 /** Returns the query of what deletion refunds and forfeits. It is not cached, as cutoffs pass. */
 export function useAccountDeletionPreview() {

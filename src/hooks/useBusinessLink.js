@@ -1,5 +1,5 @@
-import { linkBusiness, unlinkBusiness } from '../api/businesses';
 import { useUserMutation } from './useApiMutation';
+import { linkBusiness, unlinkBusiness } from '../api/businesses';
 
 /** Returns the mutation that links the user to the business with the given id. */
 export function useLinkBusiness() {

@@ -1,8 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { searchBusinesses } from '../api/businesses';
 import { selectItems, useUserQuery } from './useApiQuery';
 import { useDebouncedValue } from './useDebouncedValue';
+import { searchBusinesses } from '../api/businesses';
 
 const DEBOUNCE_DELAY_MS = 250;
 

@@ -1,5 +1,5 @@
-import { getHome } from '../api/home';
 import { useBusinessQuery } from './useApiQuery';
+import { getHome } from '../api/home';
 
 export const HOME_QUERY = { queryKey: ['home'], request: getHome, persistence: 'always' };
 

@@ -1,6 +1,6 @@
-import { getNotificationPrefs, updateNotificationPrefs } from '../api/notifications';
 import { useUserMutation } from './useApiMutation';
 import { useUserQuery } from './useApiQuery';
+import { getNotificationPrefs, updateNotificationPrefs } from '../api/notifications';
 
 const QUERY_KEY = ['notificationPrefs'];
 

@@ -1,7 +1,7 @@
-import { listNotifications, markNotificationsRead } from '../api/notifications';
 import { useUserCache } from './useApiCache';
 import { useUserMutation } from './useApiMutation';
 import { useUserPagedQuery } from './useApiQuery';
+import { listNotifications, markNotificationsRead } from '../api/notifications';
 
 const INBOX_QUERY = {
   queryKey: ['notifications'],

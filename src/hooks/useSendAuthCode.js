@@ -1,5 +1,5 @@
-import { sendAuthCode } from '../api/auth';
 import { useAnonymousMutation } from './useApiMutation';
+import { sendAuthCode } from '../api/auth';
 
 /** Returns the mutation that emails a sign-in code to `{email}`. */
 export function useSendAuthCode() {

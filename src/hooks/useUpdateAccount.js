@@ -1,5 +1,5 @@
-import { updateAccount } from '../api/account';
 import { useUserMutation } from './useApiMutation';
+import { updateAccount } from '../api/account';
 
 /** Returns the mutation that saves `{name?, phone?}`. */
 export function useUpdateAccount() {

@@ -1,3 +1,4 @@
+import { describeDeletionRefunds, listWalletLosses } from './accountDeletion';
 import {
   createCancellationPreview,
   createMoney,
@@ -5,7 +6,6 @@ import {
   createVoucher,
   createWallet,
 } from '../../test/factories';
-import { describeDeletionRefunds, listWalletLosses } from './accountDeletion';
 
 describe('describeDeletionRefunds', () => {
   it('reports a card payment after the cutoff as lost', () => {
