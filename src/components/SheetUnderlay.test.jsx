@@ -1,0 +1,34 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { SheetUnderlay } from './SheetUnderlay';
+import { registerOpenSheet, useSheetStore } from '../stores/sheetStore';
+
+function renderUnderlay() {
+  render(
+    <SheetUnderlay>
+      <Text>Settings</Text>
+    </SheetUnderlay>,
+  );
+}
+
+beforeEach(() => useSheetStore.setState(useSheetStore.getInitialState()));
+
+it('hides the screens from TalkBack while any sheet is open', () => {
+  const unregisterFirstSheet = registerOpenSheet();
+  registerOpenSheet();
+  renderUnderlay();
+
+  act(unregisterFirstSheet);
+
+  expect(screen.queryByText('Settings')).toBeNull();
+});
+
+it('exposes the screens once the last sheet has closed', () => {
+  const unregisterSheet = registerOpenSheet();
+  renderUnderlay();
+
+  act(unregisterSheet);
+
+  expect(screen.getByText('Settings')).toBeVisible();
+});
