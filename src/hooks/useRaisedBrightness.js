@@ -1,22 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useIsForeground } from './useIsForeground';
+import { useIsAppActive } from './useIsAppActive';
 import { useServices } from './useServices';
 
 /** Brightens the display while the user can see the calling component's screen. */
 export function useRaisedBrightness() {
   const { brightness } = useServices();
   const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isAppActive = useIsAppActive();
 
   useEffect(() => {
-    if (!isFocused || !isForeground) {
+    if (!isFocused || !isAppActive) {
       return undefined;
     }
     brightness.raise();
     return () => {
       brightness.restore();
     };
-  }, [brightness, isFocused, isForeground]);
+  }, [brightness, isFocused, isAppActive]);
 }

@@ -24,11 +24,12 @@ export function SignaturePad({ value, onChange, isInvalid }) {
   }, [value, svgPath]);
 
   // With no minimum distance the pan activates before the scroll view and the back swipe can.
+  // On iOS a tap never activates it, so a dot needs `onBegin` and `onFinalize`.
   const pan = Gesture.Pan()
     .withTestId('signature-pan')
     .minDistance(0)
     .maxPointers(1)
-    .onStart(({ x, y }) => {
+    .onBegin(({ x, y }) => {
       svgPath.set(`${svgPath.get()}M${x} ${y}l0 0`);
     })
     .onChange(({ x, y, changeX, changeY }) => {
@@ -37,7 +38,7 @@ export function SignaturePad({ value, onChange, isInvalid }) {
         `${svgPath.get()}Q${x - changeX} ${y - changeY} ${x - changeX / 2} ${y - changeY / 2}`,
       );
     })
-    .onEnd(() => {
+    .onFinalize(() => {
       scheduleOnRN(onChange, svgPath.get());
     });
 

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createBooking, createHome, createParticipant } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
@@ -14,6 +15,17 @@ const unpaidCompanion = createParticipant({
   paymentStatus: 'awaiting',
   paymentDueAt: '2027-01-14T17:00:00+00:00',
   paymentUrl: 'https://passfold.test/pay/link-token',
+});
+
+function deactivateApp() {
+  AppState.currentState = 'inactive';
+  return act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('inactive')),
+  );
+}
+
+afterEach(() => {
+  AppState.currentState = 'active';
 });
 
 describe('the ticket', () => {
@@ -38,10 +50,10 @@ describe('the ticket', () => {
     expect(services.brightness.restore).toHaveBeenCalledTimes(1);
   });
 
-  it('restores the brightness in the background', async () => {
-    const { services, phone } = await renderBookingDetail();
+  it('restores the brightness when the app becomes inactive', async () => {
+    const { services } = await renderBookingDetail();
 
-    await phone.setIsForeground(false);
+    await deactivateApp();
 
     expect(services.brightness.restore).toHaveBeenCalledTimes(1);
   });
