@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { DateCell } from './DateCell';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { sizes } from '../../theme';
 
@@ -18,7 +19,7 @@ const MIN_CELL_WIDTH = 47;
  */
 export function DateStrip({ dates, selectedDate, bookedDates, sessionDates, onSelect }) {
   const listRef = useRef(null);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [width, handleLayout] = useMeasuredWidth();
   const visibleWidth = width - 2 * sizes.screenPadding;
   const cellWidth = Math.max(visibleWidth / VISIBLE_DATE_COUNT, MIN_CELL_WIDTH * fontScale);

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { sizes, spacing } from '../../theme';
 import { describeResource } from '../../utils/schedule/sessionText';
 import { Card } from '../Card';
@@ -11,7 +12,7 @@ const MIN_CELL_WIDTH = 74;
 
 /** A resource and its private-hire `sessions`, which differ only in time and price, as a grid. */
 export function ResourceCard({ sessions, onOpen }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [gridWidth, handleLayout] = useMeasuredWidth(2 * (sizes.screenPadding + spacing.s));
   const columnCount = Math.max(2, Math.floor(gridWidth / (MIN_CELL_WIDTH * fontScale)));
   // Just under an equal share, so that rounding never wraps the last column.

@@ -8,6 +8,7 @@ import { joinDetails } from '../../utils/text';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { SessionPrice } from './SessionPrice';
+import { useFontScale } from '../../hooks/useFontScale';
 
 // These widths hold text, so each is multiplied by the font scale.
 const MIN_COLUMN_LAYOUT_WIDTH = 340;
@@ -20,7 +21,8 @@ const BUTTON_CLEARANCE = 80;
  * screen or with large text. With `hasButton` the bottom right corner stays empty.
  */
 export function SessionRowContent({ session, hasButton }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const times = (
     <>
       <Text variant="headline">{formatTime(session.startsAt)}</Text>

@@ -1,8 +1,9 @@
-import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+
+import { OffsetDate } from '../OffsetDate';
 
 /** @typedef {string} ScheduleDate A calendar day in the business's time zone, as `YYYY-MM-DD`. */
 
@@ -11,7 +12,7 @@ const MIN_DATE_COUNT = 14;
 
 /** @returns {ScheduleDate} The day that it is at `now` for a business at `utcOffset`. */
 export function getBusinessDate(now, utcOffset) {
-  return format(new TZDate(now, utcOffset), DATE_PATTERN);
+  return format(new OffsetDate(now, utcOffset), DATE_PATTERN);
 }
 
 /** @returns {ScheduleDate} `startsAt` carries the business's offset, so its date part is local. */
