@@ -139,6 +139,6 @@ test('the name prompt', async ({ page, business }) => {
   await openSchedule(page, await business.createCustomer({ name: '' }));
 
   await page.getByRole('button', { name: 'Book Vinyasa Flow' }).click();
-  await page.getByLabel('Your name').click();
+  await page.getByRole('textbox', { name: 'Your name' }).click();
   await captureScreen(page, 'name-prompt');
 });

@@ -6,7 +6,7 @@ export async function openSchedule(page, customer) {
   await openTab(page, 'Schedule');
 }
 
-export async function selectSessionDate(page, session) {
+async function selectSessionDate(page, session) {
   const dayName = formatScheduleDate(getSessionDate(session), 'EEEE d MMMM');
   await page.getByRole('radio', { name: dayName }).click();
 }

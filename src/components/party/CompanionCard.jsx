@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
+import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { PayerControl } from './PayerControl';
 
 export function CompanionCard({ session, companion, onEdit, onChangePaysOwn, onRemove }) {
@@ -12,16 +14,21 @@ export function CompanionCard({ session, companion, onEdit, onChangePaysOwn, onR
 
   return (
     <Card>
-      <View style={styles.header}>
-        <ListRow
-          aria-label={`Edit ${name}`}
-          leading={<Avatar name={name} tone="info" />}
-          title={name}
-          subtitle={email ?? 'Guest'}
-          actionLabel="Edit"
-          onPress={onEdit}
-          style={styles.row}
-        />
+      <View style={styles.row}>
+        <Touchable aria-label={`Edit ${name}`} onPress={onEdit} style={styles.person}>
+          <Avatar name={name} tone="info" />
+          <View style={styles.texts}>
+            <View style={styles.row}>
+              <Text variant="headline" numberOfLines={1} style={styles.name}>
+                {name}
+              </Text>
+              <Icon name="pencil-outline" size={16} color="textSecondary" />
+            </View>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {email ?? 'Guest'}
+            </Text>
+          </View>
+        </Touchable>
         <IconButton icon="close" variant="plain" label={`Remove ${name}`} onPress={onRemove} />
       </View>
       <PayerControl session={session} name={name} paysOwn={paysOwn} onChange={onChangePaysOwn} />
@@ -30,6 +37,8 @@ export function CompanionCard({ session, companion, onEdit, onChangePaysOwn, onR
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  row: { flex: 1, minHeight: sizes.minTouchTarget, paddingVertical: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  texts: { flex: 1 },
+  name: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ export function OverlapNotices({ session }) {
         tone="warning"
         icon="calendar-alert"
         title="This overlaps another booking"
-        message={`${title} at ${businessName}, ${formatTimeRange(startsAt, endsAt)}`}
+        message={`${title} at ${businessName}\n${formatTimeRange(startsAt, endsAt)}`}
       />
     ),
   );

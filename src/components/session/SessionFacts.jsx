@@ -16,6 +16,8 @@ export function SessionFacts({ session, action, now }) {
   const isClosed = action === 'open_schedule';
   // An existing booking keeps the cutoff that it was made with, which Booking detail shows.
   const hasTerms = !isClosed && action !== 'view_booking';
+  const hasAvailability =
+    action === 'join_waitlist' || (action === 'book' && !isPrivateHire(session));
   const requiredWaivers = isClosed
     ? []
     : waivers.filter(({ id }) => session.waiverIds.includes(id));
@@ -30,7 +32,7 @@ export function SessionFacts({ session, action, now }) {
           session.resourceName,
           session.instructorName,
         )}
-        trailing={!isClosed && <Tag {...getAvailabilityTag(session, { isCompact: true })} />}
+        trailing={hasAvailability && <Tag {...getAvailabilityTag(session, { isCompact: true })} />}
       />
       {hasTerms && isPrivateHire(session) && (
         <ListRow icon="lock-outline" {...describePrivateHire(session)} />

@@ -13,9 +13,9 @@ import { ScreenFooter } from '../ScreenFooter';
 import { Text } from '../Text';
 
 const BUTTONS_BY_ACTION = {
-  book: { label: 'Book', hasPrice: true, needsConnection: true },
-  join_waitlist: { label: 'Join waitlist', hasPrice: true, needsConnection: true },
-  resume_checkout: { label: 'Continue to checkout', needsConnection: true },
+  book: { label: 'Book', hasPrice: true, sendsRequest: true },
+  join_waitlist: { label: 'Join waitlist', hasPrice: true, sendsRequest: true },
+  resume_checkout: { label: 'Continue to checkout', sendsRequest: true },
   view_booking: { label: 'View booking' },
   view_offer: { label: 'See your offer' },
   view_waitlist: { label: 'View waitlist' },
@@ -31,13 +31,15 @@ export function SessionFooter({ session, action, companions, partySize }) {
     companions,
     partySize,
   });
-  const { label, hasPrice = false, needsConnection = false } = BUTTONS_BY_ACTION[action];
-  const isDisabled = needsConnection && !isOnline;
+  const { label, hasPrice = false, sendsRequest = false } = BUTTONS_BY_ACTION[action];
+  const isDisabled = sendsRequest && !isOnline;
   const price = describeSessionPrice(session, formatMoney);
 
   return (
     <ScreenFooter caption={isDisabled && 'Booking needs a connection'}>
-      {error && <Notice tone="error" {...describeBookingError(error, companions)} />}
+      {sendsRequest && error && (
+        <Notice tone="error" {...describeBookingError(error, companions)} />
+      )}
       <View style={styles.row}>
         {hasPrice && (
           <View accessible style={styles.price}>

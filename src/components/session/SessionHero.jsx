@@ -8,10 +8,15 @@ import { CategoryArtwork } from '../CategoryArtwork';
 import { Text } from '../Text';
 
 const MAX_DISPLAY_TITLE_LENGTH = 28;
+const MAX_DISPLAY_WORD_LENGTH = 10;
+
+function getTitleVariant(title) {
+  const hasLongWord = title.split(/[\s-]/).some((word) => word.length > MAX_DISPLAY_WORD_LENGTH);
+  return hasLongWord || title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display';
+}
 
 export function SessionHero({ session }) {
   const insets = useSafeAreaInsets();
-  const titleVariant = session.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display';
 
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.s }]}>
@@ -21,7 +26,7 @@ export function SessionHero({ session }) {
         <Text variant="overline" color="onBrandAccent">
           {getCategoryLabel(session.category)}
         </Text>
-        <Text role="heading" variant={titleVariant} color="onBrand">
+        <Text role="heading" variant={getTitleVariant(session.title)} color="onBrand">
           {session.title}
         </Text>
       </View>
@@ -38,5 +43,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.hero,
     overflow: 'hidden',
   },
-  titles: { justifyContent: 'flex-end', gap: spacing.xxs, width: '72%', minHeight: 96 },
+  titles: { justifyContent: 'flex-end', gap: spacing.xxs, width: '66%', minHeight: 96 },
 });

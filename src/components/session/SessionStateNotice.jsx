@@ -4,7 +4,38 @@ import { getSessionState } from '../../utils/schedule/sessionState';
 import { pluralize } from '../../utils/text';
 import { Notice } from '../Notice';
 
-/** Explains an `action` that the user may not expect. It renders nothing for the others. */
+const NOTICES_BY_ACTION = {
+  open_schedule: {
+    icon: 'clock-check-outline',
+    title: 'Booking has closed',
+    message: 'This has already started.',
+  },
+  resume_checkout: {
+    tone: 'accent',
+    icon: 'timer-outline',
+    title: 'You’re nearly there',
+    message: 'Finish checking out before your hold runs out.',
+  },
+  view_booking: {
+    tone: 'success',
+    title: 'You’re booked',
+    message: 'Your booking has your check-in code.',
+  },
+  view_offer: {
+    tone: 'accent',
+    icon: 'timer-outline',
+    title: 'It’s your turn',
+    message: 'Claim your offer before it goes to the next person.',
+  },
+  view_waitlist: {
+    tone: 'info',
+    icon: 'timer-sand',
+    title: 'You’re waiting for this one',
+    message: 'We’ll tell you when it’s your turn.',
+  },
+};
+
+/** Explains any `action` other than a plain Book or Join waitlist. */
 export function SessionStateNotice({ session, action, partySize }) {
   const navigation = useNavigation();
   const state = getSessionState(session);
@@ -16,35 +47,6 @@ export function SessionStateNotice({ session, action, partySize }) {
         icon="calendar-remove"
         title="This has been cancelled"
         message="Anyone who booked gets everything back."
-      />
-    );
-  }
-  if (action === 'open_schedule') {
-    return (
-      <Notice
-        icon="clock-check-outline"
-        title="Booking has closed"
-        message="This has already started."
-      />
-    );
-  }
-  if (action === 'resume_checkout') {
-    return (
-      <Notice
-        tone="accent"
-        icon="timer-outline"
-        title="You’re nearly there"
-        message="Finish checking out before your hold runs out."
-      />
-    );
-  }
-  if (action === 'view_offer') {
-    return (
-      <Notice
-        tone="accent"
-        icon="timer-outline"
-        title="A place opened up"
-        message="Claim it before it goes to the next person."
       />
     );
   }
@@ -70,5 +72,5 @@ export function SessionStateNotice({ session, action, partySize }) {
       />
     );
   }
-  return null;
+  return action in NOTICES_BY_ACTION ? <Notice {...NOTICES_BY_ACTION[action]} /> : null;
 }

@@ -21,7 +21,7 @@ const ENDINGS = {
     icon: 'timer-sand-complete',
     tone: 'neutral',
     title: 'No place opened up',
-    message: 'This started before your turn came. You paid nothing.',
+    message: 'The waitlist closed before your turn came. You paid nothing.',
   },
   session_cancelled: {
     icon: 'calendar-remove',

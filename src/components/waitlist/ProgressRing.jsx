@@ -1,15 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { spacing, useTheme } from '../../theme';
 import { Text } from '../Text';
 
-const SIZE = 220;
 const STROKE_WIDTH = 14;
-const CENTER = SIZE / 2;
-const RADIUS = CENTER - STROKE_WIDTH / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH };
+const REGULAR_SIZE = 220;
+// A short screen gets a smaller ring, so that the session below it stays in view.
+const COMPACT_SIZE = 180;
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 const MAX_AMOUNT_LENGTH = 5;
 
 const VARIANTS = {
@@ -21,21 +20,34 @@ const VARIANTS = {
 export function ProgressRing({ fraction, value, caption, variant, ...viewProps }) {
   const { colors } = useTheme();
   const { track, arc } = VARIANTS[variant];
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const size = isCompact ? COMPACT_SIZE : REGULAR_SIZE;
+  const circleProps = {
+    cx: size / 2,
+    cy: size / 2,
+    r: (size - STROKE_WIDTH) / 2,
+    strokeWidth: STROKE_WIDTH,
+  };
+  const circumference = 2 * Math.PI * circleProps.r;
 
   return (
-    <View accessible style={styles.ring} {...viewProps}>
-      <Svg width={SIZE} height={SIZE} style={styles.drawing}>
-        <Circle {...CIRCLE_PROPS} fill={colors.surface} stroke={colors[track]} />
+    <View
+      accessible
+      style={[styles.ring, !isCompact && styles.regularRing, { width: size, height: size }]}
+      {...viewProps}
+    >
+      <Svg width={size} height={size} style={styles.drawing}>
+        <Circle {...circleProps} fill={colors.surface} stroke={colors[track]} />
         <Circle
-          {...CIRCLE_PROPS}
+          {...circleProps}
           fill="none"
           stroke={colors[arc]}
           strokeLinecap="round"
-          strokeDasharray={[fraction * CIRCUMFERENCE, CIRCUMFERENCE]}
+          strokeDasharray={[fraction * circumference, circumference]}
         />
       </Svg>
       <Text
-        variant={value.length > MAX_AMOUNT_LENGTH ? 'display' : 'amount'}
+        variant={isCompact || value.length > MAX_AMOUNT_LENGTH ? 'display' : 'amount'}
         maxFontSizeMultiplier={1.1}
         style={styles.value}
       >
@@ -53,11 +65,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    width: SIZE,
-    height: SIZE,
-    marginVertical: spacing.s,
     padding: spacing.xl,
   },
+  regularRing: { marginVertical: spacing.s },
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   value: { fontVariant: ['tabular-nums'] },
 });

@@ -50,7 +50,7 @@ describe('content', () => {
     });
     await renderSessionDetail({ routes: { 'GET /upcoming-bookings': { items: [booking] } } });
 
-    expect(await screen.findByText(/^Facial at Linden Spa, 18:30–19:00/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Facial at Linden Spa 18:30–19:00/)).toBeOnTheScreen();
   });
 
   it('explains a private hire', async () => {
@@ -139,6 +139,23 @@ describe('the main action', () => {
     await screen.findByRole('button', { name: 'Join waitlist' });
 
     expect(screen.getByText('This just filled up')).toBeOnTheScreen();
+  });
+
+  it('drops a failure once the session turns out to be booked', async () => {
+    const { server } = await renderSessionDetail({
+      routes: { 'POST /bookings': createErrorResponse(500, 'internal_error') },
+    });
+    await pressButton('Book');
+    await screen.findByText('Something went wrong');
+    server.setRoute(
+      'GET /sessions/:id',
+      createViewedSession({ bookingId: 'booking-1', bookingStatus: 'confirmed' }),
+    );
+
+    await server.sendLiveEvent({ type: 'booking' });
+    await screen.findByText('You’re booked');
+
+    expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen();
   });
 
   it('becomes Book with an explanation after session_not_full', async () => {

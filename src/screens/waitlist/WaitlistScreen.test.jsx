@@ -87,6 +87,12 @@ describe('with an offer', () => {
     });
   });
 
+  it('says when Claim would take only part of the offer', async () => {
+    await renderWaitlist({ entry: createOffer({ partySize: 3 }) });
+
+    expect(await screen.findByRole('button', { name: 'Claim 1 of 3 places' })).toBeOnTheScreen();
+  });
+
   it('disables Claim while offline', async () => {
     const { phone } = await renderWaitlist({ entry: createOffer() });
     await screen.findByRole('timer');

@@ -25,7 +25,7 @@ export function describePriceBasis(session, partySize) {
   if (isPrivateHire(session) && !coverageName) {
     return rateName ?? (session.category === 'court' ? 'Whole court' : 'Whole booking');
   }
-  return partySize > 1 ? joinDetails('Your place', rateName) : (rateName ?? 'Per person');
+  return partySize > 1 ? 'For your place' : (rateName ?? 'Per person');
 }
 
 /** Returns the heading of a grid of time slots. Users choose a court by name, a treatment by title. */

@@ -32,7 +32,7 @@ describe('describePriceBasis', () => {
   it('does not present one line’s price as a party’s total', () => {
     const session = createSession({ viewer: createSessionViewer({ isMemberRate: true }) });
 
-    expect(describePriceBasis(session, 3)).toBe('Your place · Member rate');
+    expect(describePriceBasis(session, 3)).toBe('For your place');
   });
 
   it('prices a private court whole for any party', () => {

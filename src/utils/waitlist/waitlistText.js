@@ -22,5 +22,16 @@ export function describeWaitlistTerms({ status }, offerHoldMin) {
     status === 'offered'
       ? 'If time runs out, the offer goes to the next person.'
       : `When it’s your turn, you have up to ${pluralize(offerHoldMin, 'minute')} to claim.`;
-  return `${firstSentence} You pay nothing until you check out.`;
+  return `${firstSentence}\nYou pay nothing until you check out.`;
+}
+
+/** Returns Claim's label, and a `caption` when a party of `partySize` gives up part of the offer. */
+export function describeClaim(entry, partySize) {
+  if (partySize === entry.partySize || isPrivateHire(entry.session)) {
+    return { label: 'Claim' };
+  }
+  return {
+    label: `Claim ${partySize} of ${entry.partySize} places`,
+    caption: 'Add everyone first to keep all your places',
+  };
 }
