@@ -1,3 +1,4 @@
+import { enterAuthCode } from './support/account';
 import { openApp, signIn } from './support/app';
 import { createPaymentLink, payWithNewCard } from './support/checkout';
 import { expect, test } from './support/fixtures';
@@ -5,7 +6,7 @@ import { expect, test } from './support/fixtures';
 async function signInWithCode(page, backend, email) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('6-digit code').fill(await backend.getAuthCode(email));
+  await enterAuthCode(page, await backend.getAuthCode(email));
 }
 
 test('a new companion opens their link, signs in and pays', async ({

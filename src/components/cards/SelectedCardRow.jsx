@@ -12,7 +12,7 @@ export function SelectedCardRow({ cardChoice, isDeclined, isDisabled }) {
         icon="credit-card-off-outline"
         tone="warning"
         title="Card payments aren’t available"
-        subtitle="Ask the front desk about other ways to pay."
+        subtitle="Ask the front desk how to pay."
       />
     );
   }

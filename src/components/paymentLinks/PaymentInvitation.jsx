@@ -28,7 +28,7 @@ export function PaymentInvitation({ link }) {
         <Text role="heading" aria-level={2} variant="title" color="onBrand">
           {session.title}
         </Text>
-        <Text color="onBrand">{`${formatDay(session.startsAt, now)}, ${formatTimeRange(session.startsAt, session.endsAt)}`}</Text>
+        <Text color="onBrand">{`${formatDay(session.startsAt, now)}\n${formatTimeRange(session.startsAt, session.endsAt)}`}</Text>
       </HeroCard>
       <RowGroup>
         <ListRow
@@ -48,7 +48,7 @@ export function PaymentInvitation({ link }) {
       </RowGroup>
       <TotalRow label="Your place" value={formatMoney(price)} />
       <Text variant="caption" color="textSecondary" align="center">
-        Your own packs, passes and member rate apply at checkout.
+        Your packs and member rate apply at checkout.
       </Text>
     </>
   );

@@ -49,7 +49,8 @@ function describeCause(booking, businessName) {
     return {
       icon: 'timer-off-outline',
       title: 'Your hold ran out',
-      message: 'Places are held for 10 minutes. Nothing was taken.',
+      message:
+        'Places are held for 10 minutes. Nothing was taken, and you can book again if there’s room.',
       actionLabel: 'Book again',
       route: { name: 'SessionDetail', params: { sessionId: booking.sessionId } },
     };
