@@ -1,9 +1,13 @@
 import { useBusinessQuery } from './useApiQuery';
+import { useServerTime } from './useServerTime';
 import { getHome } from '../api/home';
+import { removeEndedItems } from '../utils/home/homeItems';
 
 export const HOME_QUERY = { queryKey: ['home'], request: getHome, persistence: 'always' };
 
 /** Returns the query of Home. It holds every upcoming booking in full, for offline use. */
 export function useHome() {
-  return useBusinessQuery(HOME_QUERY);
+  const now = useServerTime();
+
+  return useBusinessQuery({ ...HOME_QUERY, select: (home) => removeEndedItems(home, now) });
 }

@@ -82,6 +82,43 @@ describe('the content of Home', () => {
   });
 });
 
+describe('outdated data', () => {
+  it('leads with the first booking that has not ended', async () => {
+    const session = createSessionSummary({
+      title: 'Barre',
+      startsAt: '2027-01-16T10:00:00+00:00',
+      endsAt: '2027-01-16T11:00:00+00:00',
+    });
+    const upcomingBookings = [createBooking(), createBooking({ id: 'booking-2', session })];
+
+    await renderApp({
+      now: '2027-01-16T09:45:00+00:00',
+      routes: { 'GET /home': createHome({ upcomingBookings }) },
+    });
+
+    expect(await screen.findByRole('heading', { name: 'Barre' })).toBeVisible();
+  });
+
+  it('omits an expired charge request', async () => {
+    await renderHome({
+      chargeRequests: [createChargeRequest({ expiresAt: '2027-01-14T08:00:00+00:00' })],
+    });
+    await screen.findByText('Nothing booked');
+
+    expect(screen.queryByText('Approve £20.00?')).toBeNull();
+  });
+
+  it('omits an expired offer', async () => {
+    const offerExpiresAt = '2027-01-14T08:00:00+00:00';
+    await renderHome({
+      waitlistEntries: [createWaitlistEntry({ status: 'offered', offerExpiresAt })],
+    });
+    await screen.findByText('Nothing booked');
+
+    expect(screen.queryByText('Vinyasa Flow')).toBeNull();
+  });
+});
+
 describe('the states of Home', () => {
   it('shows skeletons while it loads', async () => {
     await renderApp({ routes: { 'GET /home': NO_RESPONSE } });
