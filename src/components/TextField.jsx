@@ -3,7 +3,15 @@ import { use, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { MAX_FONT_SCALE } from '../hooks/useFontScale';
-import { createThemedStyles, radius, sizes, spacing, textStyles, useTheme } from '../theme';
+import {
+  createThemedStyles,
+  radius,
+  sizes,
+  spacing,
+  textStyles,
+  useTheme,
+  verbatimTextStyle,
+} from '../theme';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { SheetContext } from './SheetContext';
@@ -109,6 +117,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.s,
     fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.body.fontSize,
+    ...verbatimTextStyle,
     color: colors.text,
     // The frame shows the focus.
     outlineStyle: 'solid',

@@ -1,6 +1,6 @@
 export { logoColors } from './colors';
 export { createThemedStyles } from './createThemedStyles';
 export { getTileShape, radius, sizes, spacing } from './layout';
-export { fontAssets, textStyles } from './typography';
+export { fontAssets, textStyles, verbatimTextStyle } from './typography';
 export { useNavigationColors } from './useNavigationColors';
 export { useTheme } from './useTheme';

@@ -31,3 +31,9 @@ export const textStyles = {
     textTransform: 'uppercase',
   },
 };
+
+/**
+ * For emails and typed text. After a proportional digit the font draws "x" as "×", and React Native
+ * cannot turn that feature off. It does not apply to tabular digits.
+ */
+export const verbatimTextStyle = { fontVariant: ['tabular-nums'] };

@@ -14,7 +14,7 @@ export function ProfileFields({ user, control, onSubmitName, onSubmit }) {
     <>
       <View style={styles.identity}>
         <Avatar name={user.name} tone="brand" size={80} style={styles.avatar} />
-        <Text variant="headline" align="center">
+        <Text isVerbatim variant="headline" align="center">
           {user.email}
         </Text>
         <Text variant="caption" color="textSecondary" align="center">

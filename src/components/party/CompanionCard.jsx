@@ -24,7 +24,7 @@ export function CompanionCard({ session, companion, onEdit, onChangePaysOwn, onR
               </Text>
               <Icon name="pencil-outline" size={16} color="textSecondary" />
             </View>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text isVerbatim variant="caption" color="textSecondary" numberOfLines={1}>
               {email ?? 'Guest'}
             </Text>
           </View>

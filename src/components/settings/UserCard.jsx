@@ -17,7 +17,13 @@ export function UserCard({ user }) {
         accessibilityHint="Opens your profile"
         onPress={() => navigation.navigate('Profile')}
       >
-        <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          isVerbatim
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {user.email}
         </Text>
       </ListRow>

@@ -51,7 +51,9 @@ export function CodeScreen({ navigation, route }) {
         <PageHeading title="Check your email" />
         <View>
           <Text color="textSecondary">Enter the code we sent to</Text>
-          <Text variant="headline">{email}</Text>
+          <Text isVerbatim variant="headline">
+            {email}
+          </Text>
         </View>
       </View>
       <CodeInput value={code} onChange={changeCode} isInvalid={isCodeInvalid} />
