@@ -23,6 +23,15 @@ export function createErrorResponse(status, code, details, headers) {
   return new ErrorResponse(status, { code, message: code, details }, headers);
 }
 
+/** Returns `{promise, resolve}`: a route's result that stays pending until the test resolves it. */
+export function createDeferredResponse() {
+  let resolve;
+  const promise = new Promise((resolvePromise) => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
+
 /**
  * Creates the `server` service for a test. `routes` maps a pattern such as `GET /bookings/:id` to a
  * result, or to a function of `{params, query, body, headers}` that returns one. A result is a

@@ -2,17 +2,33 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useBusinessMutation } from './useApiMutation';
 import { getBookingQueryKey } from './useBooking';
+import { useFocusedCallback } from './useFocusedCallback';
 import { createBooking, getBooking } from '../api/bookings';
 import { getSessionState } from '../utils/schedule/sessionState';
 
+async function findHold(http, bookingId) {
+  const booking = await getBooking(http, bookingId);
+  return booking.status === 'pending_payment' ? booking : null;
+}
+
 async function findOrCreateHold(http, { session, companions = [] }) {
-  if (getSessionState(session) === 'held') {
-    const booking = await getBooking(http, session.viewer.bookingId);
-    if (booking.status === 'pending_payment') {
-      return booking;
-    }
+  const knownHold =
+    getSessionState(session) === 'held' && (await findHold(http, session.viewer.bookingId));
+  if (knownHold) {
+    return knownHold;
   }
-  return createBooking(http, { sessionId: session.id, companions });
+
+  try {
+    return await createBooking(http, { sessionId: session.id, companions });
+  } catch (error) {
+    // `session` does not name a hold whose response was lost, or that another device created.
+    const existingHold =
+      error.code === 'already_booked' && (await findHold(http, error.details.bookingId));
+    if (!existingHold) {
+      throw error;
+    }
+    return existingHold;
+  }
 }
 
 /** Returns the mutation that holds `{session, companions}`, or resumes its hold, and opens Checkout. */
@@ -22,6 +38,6 @@ export function useStartCheckout() {
   return useBusinessMutation({
     request: findOrCreateHold,
     getResultQueryKey: getBookingQueryKey,
-    onSuccess: ({ orderId }) => navigation.navigate('Checkout', { orderId }),
+    onSuccess: useFocusedCallback(({ orderId }) => navigation.navigate('Checkout', { orderId })),
   });
 }

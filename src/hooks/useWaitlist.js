@@ -4,6 +4,7 @@ import { useBusinessCache } from './useApiCache';
 import { useBusinessMutation } from './useApiMutation';
 import { useBusinessQuery } from './useApiQuery';
 import { getBookingQueryKey } from './useBooking';
+import { useFocusedCallback } from './useFocusedCallback';
 import { claimWaitlistOffer, getWaitlistEntry, joinWaitlist, leaveWaitlist } from '../api/waitlist';
 
 function getEntryQueryKey(entryId) {
@@ -29,7 +30,7 @@ export function useJoinWaitlist() {
   return useBusinessMutation({
     request: joinWaitlist,
     getResultQueryKey: (entry) => getEntryQueryKey(entry.id),
-    onSuccess: (entry) => navigation.navigate('Waitlist', { entryId: entry.id }),
+    onSuccess: useFocusedCallback(({ id }) => navigation.navigate('Waitlist', { entryId: id })),
   });
 }
 
@@ -50,6 +51,6 @@ export function useClaimWaitlistOffer(entryId) {
   return useBusinessMutation({
     request: (http, { companions }) => claimWaitlistOffer(http, entryId, companions),
     getResultQueryKey: getBookingQueryKey,
-    onSuccess: ({ orderId }) => navigation.replace('Checkout', { orderId }),
+    onSuccess: useFocusedCallback(({ orderId }) => navigation.replace('Checkout', { orderId })),
   });
 }

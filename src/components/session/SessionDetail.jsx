@@ -27,8 +27,11 @@ export function SessionDetail({ query }) {
   const action = getSessionAction(session, { partySize: companions.length + 1, now });
   const isPartyEditable = maxPartySize > 1 && (action === 'book' || action === 'join_waitlist');
   // A waitlist entry needs only a size. Its companions can be named when the offer is claimed.
-  const hasStepper =
+  const needsOnlyPartySize =
     action === 'join_waitlist' && companions.length === 0 && !isPrivateHire(session);
+  // Replacing the editor when the session fills would discard a companion that is being typed.
+  const [hadStepperOnMount] = useState(needsOnlyPartySize);
+  const hasStepper = needsOnlyPartySize && hadStepperOnMount;
   const partySize = hasStepper ? waitlistPartySize : companions.length + 1;
 
   return (

@@ -6,6 +6,7 @@ import { pressButton } from '../../../test/interactions';
 import { createViewedSession, HOLD, renderSchedule } from '../../../test/scheduleFixtures';
 
 const BOOK_BUTTON_NAME = 'Book Vinyasa Flow at 18:00';
+const ALREADY_BOOKED = createErrorResponse(409, 'already_booked', { bookingId: 'booking-1' });
 const HELD_SESSION = createViewedSession({
   bookingId: 'booking-9',
   bookingStatus: 'pending_payment',
@@ -59,6 +60,24 @@ describe('Book on a row', () => {
     await findCheckoutHeading();
 
     expect(server.getRequests('POST /bookings')).toHaveLength(1);
+  });
+
+  it('resumes a hold that the cached schedule does not show', async () => {
+    await renderSchedule({ routes: { 'POST /bookings': ALREADY_BOOKED } });
+
+    await pressButton(BOOK_BUTTON_NAME);
+
+    expect(await findCheckoutHeading()).toBeOnTheScreen();
+  });
+
+  it('reports a confirmed booking that the cached schedule does not show', async () => {
+    await renderSchedule({
+      routes: { 'POST /bookings': ALREADY_BOOKED, 'GET /bookings/:id': createBooking() },
+    });
+
+    await pressButton(BOOK_BUTTON_NAME);
+
+    expect(await screen.findByText('You’re already booked')).toBeOnTheScreen();
   });
 
   it('tries again after a server error', async () => {

@@ -102,6 +102,17 @@ it('keeps what was typed beside a specific error', async () => {
   expect(screen.getByLabelText('Their name')).toHaveDisplayValue('Sam');
 });
 
+it('keeps what was typed when the session fills', async () => {
+  const { server } = await openPartyEditor();
+  await userEvent.paste(await screen.findByLabelText('Their name'), 'Sam');
+  server.setRoute('GET /sessions/:id', createSession({ remainingCapacity: 0 }));
+
+  await server.sendLiveEvent({ type: 'schedule' });
+
+  await screen.findByText('Join waitlist', { includeHiddenElements: true });
+  expect(screen.getByLabelText('Their name')).toHaveDisplayValue('Sam');
+});
+
 it('offers no further companion once the party is at its limit', async () => {
   await openPartyEditor({ session: createSession({ maxPartySize: 2 }) });
 

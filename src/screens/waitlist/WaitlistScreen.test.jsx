@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   createBooking,
@@ -7,9 +7,9 @@ import {
   createWaitlistEntry,
   NOW,
 } from '../../../test/factories';
-import { createErrorResponse } from '../../../test/fakeServer';
+import { createDeferredResponse, createErrorResponse } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
-import { renderWaitlist } from '../../../test/scheduleFixtures';
+import { HOLD, renderWaitlist } from '../../../test/scheduleFixtures';
 
 function createOffer(overrides) {
   return createWaitlistEntry({
@@ -91,6 +91,20 @@ describe('with an offer', () => {
     await renderWaitlist({ entry: createOffer({ partySize: 3 }) });
 
     expect(await screen.findByRole('button', { name: 'Claim 1 of 3 places' })).toBeOnTheScreen();
+  });
+
+  it('stays on Home when a claim succeeds after the user has gone back', async () => {
+    const claim = createDeferredResponse();
+    await renderWaitlist({
+      entry: createOffer(),
+      routes: { 'POST /waitlist/:id/claim': claim.promise },
+    });
+    await pressButton('Claim');
+    await pressButton('Back');
+
+    await act(async () => claim.resolve(HOLD));
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
   it('disables Claim while offline', async () => {
