@@ -118,3 +118,23 @@ test('a session with a pending hold', async ({ page, business, customer }) => {
   await page.getByRole('button', { name: 'Continue to checkout' }).waitFor();
   await captureScreen(page, 'session-held');
 });
+
+test('a session with a waitlist entry', async ({ page, business, customer }) => {
+  const { session, freeCapacity } = await createFullSession(business);
+  await customer.joinWaitlist(session);
+
+  await openSessionDetail(page, customer, session);
+  await captureState(page, 'session-waiting', 'View waitlist');
+
+  await freeCapacity();
+  await captureState(page, 'session-offered', 'See your offer');
+});
+
+test('a session that starts', async ({ page, backend, business, customer }) => {
+  await openSessionDetail(page, customer, await business.createSession());
+
+  await backend.advanceClock({ hours: 10 });
+  // The live event causes a request, whose response carries the new server time.
+  await customer.addCredit(100);
+  await captureState(page, 'session-started', 'Booking has closed');
+});

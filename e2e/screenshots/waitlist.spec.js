@@ -66,6 +66,28 @@ test('an entry whose session is cancelled', async ({ page, business, customer })
   await captureState(page, 'waitlist-session-cancelled', 'The waitlist has closed');
 });
 
+test('an entry whose session starts', async ({ page, backend, business, customer }) => {
+  const { session } = await createFullSession(business);
+  await customer.joinWaitlist(session);
+  await openWaitlistEntry(page, customer, session);
+
+  await backend.advanceClock({ hours: 10 });
+  await captureState(page, 'waitlist-session-started', 'No place opened up');
+});
+
+test('a claimed offer whose hold is released', async ({ page, business, customer }) => {
+  const { session, freeCapacity } = await createFullSession(business);
+  const entry = await customer.joinWaitlist(session);
+  await freeCapacity();
+  await openWaitlistEntry(page, customer, session);
+
+  const hold = await customer.http.post(`/waitlist/${entry.id}/claim`, {});
+  await captureState(page, 'waitlist-claimed-unpaid', 'You’re nearly there');
+
+  await customer.http.post(`/bookings/${hold.id}/release`);
+  await captureState(page, 'waitlist-claimed-cancelled', 'This place is no longer yours');
+});
+
 test('an offer that is claimed on another phone', async ({ page, business, customer }) => {
   const { session, freeCapacity } = await createFullSession(business);
   await customer.joinWaitlist(session);
