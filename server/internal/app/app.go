@@ -11,8 +11,6 @@ import (
 	"github.com/jonboulle/clockwork"
 	"github.com/redis/go-redis/v9"
 
-	"passfold/server/internal/auth"
-	"passfold/server/internal/business"
 	"passfold/server/internal/database"
 	"passfold/server/internal/filestorage"
 	"passfold/server/internal/httpapi"
@@ -48,7 +46,6 @@ type App struct {
 	Dependencies
 	API *httpapi.Server
 
-	jobs          []worker.Job
 	worker        *worker.Worker
 	stopPublisher func()
 }
@@ -60,28 +57,8 @@ func New(deps Dependencies) (*App, error) {
 		return nil, fmt.Errorf("register live event publisher: %w", err)
 	}
 
-	a := &App{Dependencies: deps}
-	a.API = &httpapi.Server{
-		DB:      deps.DB,
-		Clock:   deps.Clock,
-		Storage: deps.Storage,
-		Hub:     realtime.NewHub(deps.Redis),
-		Auth: &auth.Service{
-			DB:          deps.DB,
-			Clock:       deps.Clock,
-			Mailer:      deps.Mailer,
-			TokenSecret: deps.TokenSecret,
-			BcryptCost:  deps.BcryptCost,
-		},
-		Logos:        &business.LogoService{DB: deps.DB, Clock: deps.Clock, Storage: deps.Storage},
-		CardTokenURL: deps.CardTokenURL,
-	}
-	a.wirePayments()
-	a.wireBookings()
-	a.wireVisits()
-	a.addInfrastructureJobs()
-
-	a.worker = worker.New(a.jobs)
+	a := &App{Dependencies: deps, API: newAPIServer(deps)}
+	a.worker = worker.New(a.listJobs())
 	a.stopPublisher = startInBackground(publisher.Run)
 	return a, nil
 }

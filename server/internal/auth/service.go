@@ -23,10 +23,9 @@ type Service struct {
 }
 
 // DeleteExpired removes expired auth sessions, and the sign-in state of idle emails.
-func (s *Service) DeleteExpired(ctx context.Context) error {
-	db, now := s.DB.WithContext(ctx), s.Clock.Now()
-	if err := db.Where("expires_at <= ?", now).Delete(&authSession{}).Error; err != nil {
+func DeleteExpired(ctx context.Context, db *database.DB, now time.Time) error {
+	if err := db.WithContext(ctx).Where("expires_at <= ?", now).Delete(&authSession{}).Error; err != nil {
 		return err
 	}
-	return db.Where("GREATEST(expires_at, locked_until) <= ?", now.Add(-codeRetention)).Delete(&authCode{}).Error
+	return db.WithContext(ctx).Where("GREATEST(expires_at, locked_until) <= ?", now.Add(-codeRetention)).Delete(&authCode{}).Error
 }

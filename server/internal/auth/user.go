@@ -51,22 +51,6 @@ func FindOrCreateUser(tx *gorm.DB, email string, now time.Time) (User, error) {
 	return user, err
 }
 
-// FindUserIDsByEmail maps each normalized email that belongs to a user to that user's id.
-func FindUserIDsByEmail(db *gorm.DB, emails []string) (map[string]uuid.UUID, error) {
-	userIDs := make(map[string]uuid.UUID, len(emails))
-	if len(emails) == 0 {
-		return userIDs, nil
-	}
-	var users []User
-	if err := db.Select("id", "email").Where("email IN ?", emails).Find(&users).Error; err != nil {
-		return nil, err
-	}
-	for _, user := range users {
-		userIDs[user.Email] = user.ID
-	}
-	return userIDs, nil
-}
-
 // EraseUser removes the user's email, name and phone, and revokes every token. The row remains,
 // because orders and ledger entries refer to it.
 func EraseUser(tx *gorm.DB, userID uuid.UUID, now time.Time) error {

@@ -10,18 +10,18 @@ import (
 
 	"passfold/server/internal/booking"
 	"passfold/server/internal/business"
+	"passfold/server/internal/database"
 )
 
 // MarkNoShows gives the status no_show to each confirmed booking whose check-in window has closed.
-func (s *Service) MarkNoShows(ctx context.Context) error {
-	now := s.Clock.Now()
-	dueBookings, err := booking.ListDueNoShows(s.DB.WithContext(ctx), now)
+func MarkNoShows(ctx context.Context, db *database.DB, now time.Time) error {
+	dueBookings, err := booking.ListDueNoShows(db.WithContext(ctx), now)
 	if err != nil {
 		return err
 	}
 	var errs []error
 	for _, due := range dueBookings {
-		errs = append(errs, s.DB.Transact(ctx, func(tx *gorm.DB) error {
+		errs = append(errs, db.Transact(ctx, func(tx *gorm.DB) error {
 			return markNoShow(tx, due.BusinessID, due.ID, now)
 		}))
 	}

@@ -3,6 +3,7 @@
 package idempotency
 
 import (
+	"context"
 	"crypto/sha256"
 	"fmt"
 	"time"
@@ -12,6 +13,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"passfold/server/internal/apperror"
+	"passfold/server/internal/database"
 )
 
 // HeaderName is the request header that carries the key.
@@ -74,8 +76,8 @@ func getStoredResponse(tx *gorm.DB, id RequestID, requestHash string) (Response,
 }
 
 // DeleteExpired forgets the keys that are older than the retention period.
-func DeleteExpired(db *gorm.DB, now time.Time) error {
-	return db.Where("created_at <= ?", now.Add(-retention)).Delete(&idempotencyKey{}).Error
+func DeleteExpired(ctx context.Context, db *database.DB, now time.Time) error {
+	return db.WithContext(ctx).Where("created_at <= ?", now.Add(-retention)).Delete(&idempotencyKey{}).Error
 }
 
 // DeleteResponsesWithID forgets the business's keys whose response contains recordID.

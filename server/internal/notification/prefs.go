@@ -6,11 +6,8 @@ import (
 	"gorm.io/gorm/clause"
 )
 
-// The default and the upper limit of Prefs.ReminderLeadHours.
-const (
-	DefaultReminderLeadHours = 2
-	MaxReminderLeadHours     = 48
-)
+// DefaultReminderLeadHours applies to a user who has stored no Prefs.
+const DefaultReminderLeadHours = 2
 
 // Prefs decides which types reach the user by push and email.
 type Prefs struct {
