@@ -1,4 +1,5 @@
-// Package account deletes a user's account across all businesses, and previews the effects.
+// Package account holds the use cases of a user's own account: their business list, their notification
+// preferences and deletion.
 package account
 
 import (
@@ -21,7 +22,7 @@ import (
 	"passfold/server/internal/waiver"
 )
 
-// Service runs the account deletion use cases.
+// Service runs the account use cases.
 type Service struct {
 	DB    *database.DB
 	Clock clockwork.Clock

@@ -30,7 +30,7 @@ type authCode struct {
 
 // recordSend returns a RateLimited error when no further code may be sent yet.
 func (c *authCode) recordSend(now time.Time) error {
-	if err := c.checkLockout(now); err != nil {
+	if err := c.requireNoLockout(now); err != nil {
 		return err
 	}
 	c.SendTimes = slices.DeleteFunc(c.SendTimes, func(sentAt time.Time) bool { return now.Sub(sentAt) >= time.Hour })
@@ -52,7 +52,7 @@ func (c *authCode) recordSend(now time.Time) error {
 // recordAttempt counts an attempt as failed before its code is compared, so that concurrent
 // guesses cannot exceed the limit. A success resets the count and the lockout.
 func (c *authCode) recordAttempt(now time.Time) error {
-	if err := c.checkLockout(now); err != nil {
+	if err := c.requireNoLockout(now); err != nil {
 		return err
 	}
 	c.AttemptCount++
@@ -63,7 +63,7 @@ func (c *authCode) recordAttempt(now time.Time) error {
 	return nil
 }
 
-func (c *authCode) checkLockout(now time.Time) error {
+func (c *authCode) requireNoLockout(now time.Time) error {
 	if c.LockedUntil != nil && now.Before(*c.LockedUntil) {
 		return apperror.NewRateLimited(c.LockedUntil.Sub(now),
 			"the email is locked for %s after %d failed attempts", lockoutDuration, maxAttemptCount)

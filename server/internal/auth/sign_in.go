@@ -119,7 +119,7 @@ func (s *Service) emailNewCode(ctx context.Context, email string) (string, error
 		Heading: "Your sign-in code",
 		Body:    fmt.Sprintf("Enter this code in Passfold. It works once, for the next %.0f minutes.", codeLifetime.Minutes()),
 		Code:    code,
-		Footer:  "If you didn't ask for a code, you can ignore this email.",
+		Footer:  "If you didn’t ask for a code, you can ignore this email.",
 	})
 	if err != nil {
 		return "", apperror.NewUnavailable("the SMTP server", err)

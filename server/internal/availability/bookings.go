@@ -69,10 +69,8 @@ func (s *LockedSession) UpdateBooking(tx *gorm.DB, record *booking.Booking, chan
 	abandonedOrderIDs := slices.DeleteFunc(pendingOrderIDs, func(orderID uuid.UUID) bool {
 		return slices.Contains(record.ListOrderIDs(), orderID)
 	})
-	if len(abandonedOrderIDs) > 0 {
-		if err := order.Fail(tx, abandonedOrderIDs); err != nil {
-			return err
-		}
+	if err := order.Fail(tx, abandonedOrderIDs); err != nil {
+		return err
 	}
 	return booking.Save(tx, record)
 }

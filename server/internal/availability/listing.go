@@ -34,7 +34,7 @@ func GetListing(db *gorm.DB, scope business.Scope, sessionID uuid.UUID) (Listing
 	if err != nil {
 		return Listing{}, err
 	}
-	return listing, scope.Business.CheckOwnership(listing.BusinessID)
+	return listing, scope.Business.RequireOwnership(listing.BusinessID)
 }
 
 // FindListings returns the business's open sessions that match query, by start time, in one query.

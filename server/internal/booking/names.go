@@ -32,8 +32,8 @@ func ListRecentCompanions(db *gorm.DB, scope business.Scope) ([]Companion, error
 	return companions, err
 }
 
-// GetParticipantNames maps participant ids to names.
-func GetParticipantNames(db *gorm.DB, participantIDs []uuid.UUID) (map[uuid.UUID]string, error) {
+// FindParticipantNames maps participant ids to names.
+func FindParticipantNames(db *gorm.DB, participantIDs []uuid.UUID) (map[uuid.UUID]string, error) {
 	var participants []Participant
 	if err := db.Select("id", "name").Where("id IN ?", participantIDs).Find(&participants).Error; err != nil {
 		return nil, err

@@ -49,15 +49,15 @@ func Notify(tx *gorm.DB, booking *Booking, recipient *Participant, notice Notice
 			return err
 		}
 		if scope.CustomerID == uuid.Nil {
-			return notification.SendEmail(tx, now, mail.Message{
+			return notification.SendEmail(tx, mail.Message{
 				To:           recipient.Email,
 				Subject:      notice.Title,
 				Body:         notice.Body,
 				BusinessName: scope.Business.Name,
-			})
+			}, now)
 		}
 	}
-	return notification.Send(tx, now, notice.ToMessage(booking, *recipient.UserID))
+	return notification.Send(tx, notice.ToMessage(booking, *recipient.UserID), now)
 }
 
 // ToMessage addresses the notice to a user. Opening the message shows booking.

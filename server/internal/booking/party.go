@@ -48,12 +48,12 @@ func NewHold(scope business.Scope, session schedule.Session, companions []Compan
 		hold.addParticipant(companion)
 	}
 	hold.SetSession(session)
-	return hold, hold.CheckPartyAgainst(session, now)
+	return hold, hold.RequireValidPartyFor(session, now)
 }
 
-// CheckPartyAgainst returns an InvalidParty error unless the party can book session at now.
-func (b *Booking) CheckPartyAgainst(session schedule.Session, now time.Time) error {
-	if err := CheckPartySize(b.GetPartySize(), session.GetPartyLimit()); err != nil {
+// RequireValidPartyFor returns an InvalidParty error unless the party can book session at now.
+func (b *Booking) RequireValidPartyFor(session schedule.Session, now time.Time) error {
+	if err := RequirePartySizeWithin(b.GetPartySize(), session.GetPartyLimit()); err != nil {
 		return err
 	}
 	for index, companion := range b.Participants[1:] {
@@ -66,8 +66,8 @@ func (b *Booking) CheckPartyAgainst(session schedule.Session, now time.Time) err
 	return nil
 }
 
-// CheckPartySize returns an InvalidParty error when partySize exceeds limit.
-func CheckPartySize(partySize, limit int) error {
+// RequirePartySizeWithin returns an InvalidParty error when partySize exceeds limit.
+func RequirePartySizeWithin(partySize, limit int) error {
 	if partySize > limit {
 		return newPartyError("party_too_large", "partySize %d exceeds the limit of %d", partySize, limit)
 	}

@@ -113,7 +113,7 @@ func getOwned(query *gorm.DB, owner business.Business, bookingID uuid.UUID) (*Bo
 	if err != nil {
 		return nil, err
 	}
-	return &booking, owner.CheckOwnership(booking.BusinessID)
+	return &booking, owner.RequireOwnership(booking.BusinessID)
 }
 
 func takeBooking(query *gorm.DB, notFoundMessage string) (*Booking, error) {

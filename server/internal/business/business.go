@@ -50,8 +50,8 @@ func FindByIDs(db *gorm.DB, businessIDs []uuid.UUID) (map[uuid.UUID]Business, er
 	return businessesByID, nil
 }
 
-// CheckOwnership returns a Forbidden error unless a record's businessID is this business's.
-func (b Business) CheckOwnership(businessID uuid.UUID) error {
+// RequireOwnership returns a Forbidden error unless a record's businessID is this business's.
+func (b Business) RequireOwnership(businessID uuid.UUID) error {
 	if businessID != b.ID {
 		return apperror.New(apperror.Forbidden, "the record does not belong to business %s", b.ID)
 	}
@@ -60,7 +60,7 @@ func (b Business) CheckOwnership(businessID uuid.UUID) error {
 
 // ToLocalTime returns instant in the business's time zone.
 func (b Business) ToLocalTime(instant time.Time) time.Time {
-	return instant.In(b.Location())
+	return instant.In(b.GetLocation())
 }
 
 // FormatTime returns instant as notifications show it: "Thu 14 Jan at 18:00".

@@ -11,8 +11,8 @@ type Filter struct {
 	UserID     *uuid.UUID
 }
 
-// Filter returns the filter that selects the scope's own records.
-func (s Scope) Filter() Filter {
+// ToFilter returns the filter that selects the scope's own records.
+func (s Scope) ToFilter() Filter {
 	return Filter{BusinessID: s.Business.ID, UserID: &s.UserID}
 }
 

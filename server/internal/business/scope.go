@@ -31,12 +31,12 @@ const scopeColumns = `
 	customers.id AS customer_id, customers.name AS customer_name, customers.member_tier,
 	customers.linked_at IS NOT NULL AS is_profile_shared`
 
-// CheckOwnership returns a Forbidden error unless a record's businessID and userID are the scope's.
-func (s Scope) CheckOwnership(businessID, userID uuid.UUID) error {
+// RequireOwnership returns a Forbidden error unless a record's businessID and userID are the scope's.
+func (s Scope) RequireOwnership(businessID, userID uuid.UUID) error {
 	if userID != s.UserID {
 		return apperror.New(apperror.Forbidden, "the record does not belong to user %s", s.UserID)
 	}
-	return s.Business.CheckOwnership(businessID)
+	return s.Business.RequireOwnership(businessID)
 }
 
 // AuthorizeScope checks in one query that the auth session has not been revoked (Unauthenticated)
@@ -86,7 +86,7 @@ func LoadCustomerScope(db *gorm.DB, business Business, customerID uuid.UUID) (Sc
 	if err != nil {
 		return Scope{}, err
 	}
-	if err := business.CheckOwnership(row.BusinessID); err != nil {
+	if err := business.RequireOwnership(row.BusinessID); err != nil {
 		return Scope{}, err
 	}
 	return LoadScope(db, business.ID, row.UserID)

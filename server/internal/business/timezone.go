@@ -10,8 +10,8 @@ import (
 // locationsByName caches time.LoadLocation, which parses a file on each call.
 var locationsByName sync.Map
 
-// Location returns the business's time zone, which was validated when it was stored.
-func (b Business) Location() *time.Location {
+// GetLocation returns the business's time zone, which was validated when it was stored.
+func (b Business) GetLocation() *time.Location {
 	if cached, ok := locationsByName.Load(b.Timezone); ok {
 		return cached.(*time.Location)
 	}

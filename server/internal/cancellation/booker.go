@@ -1,4 +1,4 @@
-// Package cancellation holds the use cases that end or disturb a booking: a booker cancels, a
+// Package cancellation holds the use cases that end or change a booking: a booker cancels, a
 // companion leaves, staff cancel a booking or change or cancel a session, and an account is deleted.
 package cancellation
 

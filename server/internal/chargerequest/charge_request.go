@@ -41,24 +41,24 @@ type ChargeRequest struct {
 	BusinessID uuid.UUID
 	UserID     uuid.UUID
 	Details
-	// Status lags behind ExpiresAt until the expiry job runs. StatusAt does not.
+	// Status lags behind ExpiresAt until the expiry job runs. GetStatusAt does not.
 	Status Status
-	// OrderID is set from the first try at paying.
+	// OrderID is set from the first approval, whether or not its payment succeeded.
 	OrderID   *uuid.UUID
 	CreatedAt time.Time
 }
 
-// StatusAt returns the status with the deadline applied.
-func (r ChargeRequest) StatusAt(now time.Time) Status {
+// GetStatusAt returns the status with the deadline applied.
+func (r ChargeRequest) GetStatusAt(now time.Time) Status {
 	if r.Status == StatusPending && !now.Before(r.ExpiresAt) {
 		return StatusExpired
 	}
 	return r.Status
 }
 
-// CheckPending returns a ChargeRequestExpired or InvalidState error unless the request is pending.
-func (r ChargeRequest) CheckPending(now time.Time) error {
-	switch status := r.StatusAt(now); status {
+// RequirePending returns a ChargeRequestExpired or InvalidState error unless the request is pending.
+func (r ChargeRequest) RequirePending(now time.Time) error {
+	switch status := r.GetStatusAt(now); status {
 	case StatusPending:
 		return nil
 	case StatusExpired:
@@ -88,7 +88,7 @@ func Create(tx *gorm.DB, scope business.Scope, details Details, now time.Time) (
 		return ChargeRequest{}, err
 	}
 	request.publishChange(tx)
-	return request, notification.Send(tx, now, request.newMessage(scope.Business))
+	return request, notification.Send(tx, request.newMessage(scope.Business), now)
 }
 
 func (r ChargeRequest) newMessage(requester business.Business) notification.Message {

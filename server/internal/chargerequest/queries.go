@@ -18,7 +18,7 @@ func Get(db *gorm.DB, scope business.Scope, requestID uuid.UUID) (ChargeRequest,
 	if err != nil {
 		return ChargeRequest{}, err
 	}
-	return request, scope.CheckOwnership(request.BusinessID, request.UserID)
+	return request, scope.RequireOwnership(request.BusinessID, request.UserID)
 }
 
 // Lock is Get with the row's lock, which precedes the lock of the request's order.
@@ -35,7 +35,7 @@ func List(db *gorm.DB, filter business.Filter, page database.PageRequest) (datab
 // ListPending returns the requests that await the user's answer, soonest expiry first.
 func ListPending(db *gorm.DB, scope business.Scope, now time.Time) ([]ChargeRequest, error) {
 	var requests []ChargeRequest
-	err := scope.Filter().Apply(db).Where("status = ? AND expires_at > ?", StatusPending, now).
+	err := scope.ToFilter().Apply(db).Where("status = ? AND expires_at > ?", StatusPending, now).
 		Order("expires_at, id").Find(&requests).Error
 	return requests, err
 }

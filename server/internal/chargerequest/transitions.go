@@ -19,7 +19,7 @@ func EnsureOrder(tx *gorm.DB, scope business.Scope, requestID uuid.UUID, now tim
 	if err != nil || request.OrderID != nil {
 		return request, err
 	}
-	if err := request.CheckPending(now); err != nil {
+	if err := request.RequirePending(now); err != nil {
 		return ChargeRequest{}, err
 	}
 	created, err := order.CreateForChargeRequest(tx, scope, request.ID, request.Reason, request.Amount, now)
@@ -51,7 +51,7 @@ func Withdraw(tx *gorm.DB, requester business.Business, requestID uuid.UUID, now
 	if err != nil {
 		return ChargeRequest{}, err
 	}
-	if err := requester.CheckOwnership(request.BusinessID); err != nil {
+	if err := requester.RequireOwnership(request.BusinessID); err != nil {
 		return ChargeRequest{}, err
 	}
 	return closeUnpaid(tx, request, StatusExpired, now)
@@ -89,10 +89,10 @@ func expireIfPending(tx *gorm.DB, requestID uuid.UUID) error {
 }
 
 func closeUnpaid(tx *gorm.DB, request ChargeRequest, status Status, now time.Time) (ChargeRequest, error) {
-	if request.StatusAt(now) == status {
+	if request.GetStatusAt(now) == status {
 		return request, nil
 	}
-	if err := request.CheckPending(now); err != nil {
+	if err := request.RequirePending(now); err != nil {
 		return ChargeRequest{}, err
 	}
 	return setStatus(tx, request, status)

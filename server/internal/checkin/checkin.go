@@ -87,7 +87,7 @@ func requireOpenWindow(owner business.Business, record *booking.Booking, now tim
 
 func requireSignedWaivers(tx *gorm.DB, record *booking.Booking) error {
 	bookerID, waiverIDs := record.GetBookerID(), record.Session.WaiverIDs
-	index, err := waiver.ListStatuses(tx, waiverIDs, []uuid.UUID{bookerID})
+	index, err := waiver.LoadStatusIndex(tx, waiverIDs, []uuid.UUID{bookerID})
 	if err != nil {
 		return err
 	}

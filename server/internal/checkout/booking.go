@@ -50,16 +50,16 @@ func refundAdvance(tx *gorm.DB, seller business.Business, advanceOrderID, partic
 	if err != nil {
 		return err
 	}
-	names, err := booking.GetParticipantNames(tx, []uuid.UUID{participantID})
+	names, err := booking.FindParticipantNames(tx, []uuid.UUID{participantID})
 	if err != nil {
 		return err
 	}
-	return notification.Send(tx, now, notification.Message{
+	return notification.Send(tx, notification.Message{
 		UserID:     advance.UserID,
 		BusinessID: seller.ID,
 		Type:       notification.TypeConfirmation,
 		Title:      names[participantID] + " paid their share",
 		Body:       fmt.Sprintf("You had covered it for %s, so we’re returning %s.", advance.Title, refunds.Describe(seller.Currency)),
 		BookingID:  advance.BookingID,
-	})
+	}, now)
 }

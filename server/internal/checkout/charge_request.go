@@ -57,7 +57,7 @@ func (s *Service) ApproveChargeRequest(
 		funds.Credit = request.Amount
 	}
 	state, err := s.payOrder(ctx, scope, *request.OrderID, card, func(_ *gorm.DB, charge purchase) (pricing.Breakdown, error) {
-		return pricing.Price(charge.basket, funds).Breakdown, nil
+		return pricing.PriceBasket(charge.basket, funds).Breakdown, nil
 	})
 	if err != nil {
 		return ChargeRequestState{}, err
@@ -67,7 +67,7 @@ func (s *Service) ApproveChargeRequest(
 
 func (s *Service) readChargeRequest(ctx context.Context, scope business.Scope, state OrderState) (ChargeRequestState, error) {
 	request, err := chargerequest.Get(s.DB.WithContext(ctx), scope, *state.Order.ChargeRequestID)
-	return ChargeRequestState{Request: request, ChallengeURL: state.ChallengeURL()}, err
+	return ChargeRequestState{Request: request, ChallengeURL: state.GetChallengeURL()}, err
 }
 
 func loadChargePurchase(tx *gorm.DB, scope business.Scope, pending order.Order, now time.Time) (purchase, error) {
@@ -82,5 +82,5 @@ func loadChargePurchase(tx *gorm.DB, scope business.Scope, pending order.Order, 
 		}
 		return sendReceipt(tx, scope, *paid, "Charge approved", "You approved “"+paid.Title+"”.", now)
 	}
-	return found, request.CheckPending(now)
+	return found, request.RequirePending(now)
 }

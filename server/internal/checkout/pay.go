@@ -46,7 +46,7 @@ func (s *Service) Pay(ctx context.Context, scope business.Scope, orderID uuid.UU
 	}
 	return s.payOrder(ctx, scope, orderID, request.Card, func(tx *gorm.DB, locked purchase) (pricing.Breakdown, error) {
 		quote, err := userQuoter.quotePurchase(tx, locked)
-		if err == nil && quote.Hash() != request.QuoteHash {
+		if err == nil && quote.ComputeHash() != request.QuoteHash {
 			err = apperror.New(apperror.PriceChanged, "quoteHash does not match the current quote of order %s", orderID)
 		}
 		return quote.Breakdown, err
@@ -93,7 +93,7 @@ func (s *Service) startPayment(
 	if err != nil {
 		return nil, err
 	}
-	if breakdown.CardAmount() == 0 {
+	if breakdown.GetCardAmount() == 0 {
 		return nil, locked.complete(tx, breakdown, now)
 	}
 
@@ -113,7 +113,7 @@ func (s *Service) chargeCard(ctx context.Context, scope business.Scope, charge c
 	err := s.Gateway.CreateIntent(ctx, attemptID, payment.IntentParams{
 		BusinessID: scope.Business.ID,
 		OrderID:    charge.order.ID,
-		Amount:     charge.attempt.Breakdown.CardAmount(),
+		Amount:     charge.attempt.Breakdown.GetCardAmount(),
 		Currency:   scope.Business.Currency,
 	})
 	if err != nil {

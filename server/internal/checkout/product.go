@@ -48,12 +48,12 @@ func loadProductPurchase(tx *gorm.DB, scope business.Scope, pending order.Order,
 }
 
 func sendReceipt(tx *gorm.DB, scope business.Scope, paid order.Order, title, summary string, now time.Time) error {
-	return notification.Send(tx, now, notification.Message{
+	return notification.Send(tx, notification.Message{
 		UserID:     paid.UserID,
 		BusinessID: paid.BusinessID,
 		Type:       notification.TypeConfirmation,
 		Title:      title,
 		Body:       strings.TrimSpace(summary + " " + paid.DescribePayment(scope.Business.Currency)),
 		OrderID:    &paid.ID,
-	})
+	}, now)
 }

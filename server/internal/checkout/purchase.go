@@ -32,7 +32,7 @@ func getPurchase(db *gorm.DB, scope business.Scope, pending order.Order, now tim
 	if err != nil {
 		return purchase{}, err
 	}
-	return found, checkPending(pending)
+	return found, requirePending(pending)
 }
 
 // lockPurchase is getPurchase under the locks that completing the order needs: the user, the session
@@ -54,13 +54,13 @@ func lockPurchase(tx *gorm.DB, scope business.Scope, pending order.Order, now ti
 			found.order = locked
 		}
 	}
-	return found, checkPending(found.order)
+	return found, requirePending(found.order)
 }
 
 func loadPurchase(
 	tx *gorm.DB, scope business.Scope, pending order.Order, loadPayable payableLoader, now time.Time,
 ) (purchase, error) {
-	switch pending.Kind() {
+	switch pending.GetKind() {
 	case order.KindBooking:
 		return loadBookingPurchase(tx, scope, pending, loadPayable, now)
 	case order.KindProduct:
@@ -70,7 +70,7 @@ func loadPurchase(
 	}
 }
 
-func checkPending(target order.Order) error {
+func requirePending(target order.Order) error {
 	if target.Status != order.StatusPending {
 		return apperror.New(apperror.InvalidState, "order %s is %s", target.ID, target.Status)
 	}

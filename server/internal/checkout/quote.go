@@ -61,10 +61,10 @@ func (s *Service) newQuoter(ctx context.Context, scope business.Scope, options O
 }
 
 func (q quoter) quotePurchase(db *gorm.DB, quoted purchase) (pricing.Quote, error) {
-	if quoted.order.Kind() == order.KindChargeRequest {
+	if quoted.order.GetKind() == order.KindChargeRequest {
 		return pricing.Quote{}, apperror.New(apperror.InvalidState, "order %s is paid by approving its charge request", quoted.order.ID)
 	}
-	if err := q.checkVoucher(quoted); err != nil {
+	if err := q.requireApplicableVoucher(quoted); err != nil {
 		return pricing.Quote{}, err
 	}
 	entitlements, err := wallet.ListEntitlements(db, q.scope)
@@ -79,14 +79,14 @@ func (q quoter) quotePurchase(db *gorm.DB, quoted purchase) (pricing.Quote, erro
 		}
 		funds.Credit = balances.CreditBalance
 	}
-	return pricing.Price(quoted.basket, funds), nil
+	return pricing.PriceBasket(quoted.basket, funds), nil
 }
 
-func (q quoter) checkVoucher(quoted purchase) error {
+func (q quoter) requireApplicableVoucher(quoted purchase) error {
 	if q.voucher == nil {
 		return nil
 	}
-	if err := wallet.CheckVoucher(*q.voucher, q.scope.UserID, q.now); err != nil {
+	if err := wallet.RequireUsableVoucher(*q.voucher, q.scope.UserID, q.now); err != nil {
 		return err
 	}
 	// A voucher that is sold below its value could otherwise buy more of itself without end.

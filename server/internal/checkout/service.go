@@ -27,8 +27,8 @@ type OrderState struct {
 	Attempts []payment.Attempt
 }
 
-// ChallengeURL returns the 3-D Secure page that a pending order waits on, or "".
-func (s OrderState) ChallengeURL() string {
+// GetChallengeURL returns the 3-D Secure page that a pending order waits on, or "".
+func (s OrderState) GetChallengeURL() string {
 	if s.Order.Status != order.StatusPending || len(s.Attempts) == 0 {
 		return ""
 	}

@@ -90,19 +90,19 @@ func (s *settlement) refundCharge(tx *gorm.DB) error {
 	if err := payment.UpdateAttempt(tx, s.attempt); err != nil {
 		return err
 	}
-	amount := s.attempt.Breakdown.CardAmount()
+	amount := s.attempt.Breakdown.GetCardAmount()
 	if err := payment.EnqueueRefund(tx, s.attempt.ID, amount, s.now); err != nil {
 		return err
 	}
 	refunds := order.Refunds{{Payment: pricing.Payment{Method: pricing.MethodCard, Amount: amount}, Card: s.intent.Card}}
-	return notification.Send(tx, s.now, notification.Message{
+	return notification.Send(tx, notification.Message{
 		UserID:     s.order.UserID,
 		BusinessID: s.order.BusinessID,
 		Type:       notification.TypeChange,
 		Title:      "Payment refunded",
 		Body: fmt.Sprintf("By the time your bank approved a payment for %s, it could no longer be used. We’re returning %s.",
 			s.order.Title, refunds.Describe(s.scope.Business.Currency)),
-	})
+	}, s.now)
 }
 
 func (s *Service) updateSavedCards(ctx context.Context, paid settlement) error {

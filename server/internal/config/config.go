@@ -48,13 +48,13 @@ func Load(environment []string) (Config, error) {
 		return Config{}, err
 	}
 	return config, errors.Join(
-		checkMinimum("the length of TOKEN_SECRET", len(config.TokenSecret), minTokenSecretLength),
-		checkMinimum("DATABASE_MAX_CONNECTIONS", config.Database.MaxConnections, 1),
-		checkMinimum("OUTBOX_CONCURRENCY", config.OutboxConcurrency, 1),
-		checkPublicURL("PUBLIC_URL", config.PublicURL),
-		checkServiceURL("S3_ENDPOINT", config.Storage.Endpoint),
-		checkPaymentSettings(config),
-		checkPushSettings(config.Push),
+		validateMinimum("the length of TOKEN_SECRET", len(config.TokenSecret), minTokenSecretLength),
+		validateMinimum("DATABASE_MAX_CONNECTIONS", config.Database.MaxConnections, 1),
+		validateMinimum("OUTBOX_CONCURRENCY", config.OutboxConcurrency, 1),
+		validatePublicURL("PUBLIC_URL", config.PublicURL),
+		validateServiceURL("S3_ENDPOINT", config.Storage.Endpoint),
+		validatePaymentSettings(config),
+		validatePushSettings(config.Push),
 	)
 }
 
@@ -63,7 +63,7 @@ func LoadDatabase(environment []string) (database.Config, error) {
 	return env.ParseAsWithOptions[database.Config](env.Options{Environment: env.ToMap(environment)})
 }
 
-func checkPaymentSettings(config Config) error {
+func validatePaymentSettings(config Config) error {
 	if config.PaymentGatewayURL+config.PaymentGatewayAPIKey+config.PaymentCardTokenURL == "" {
 		return nil
 	}
@@ -71,27 +71,27 @@ func checkPaymentSettings(config Config) error {
 		return errors.New("PAYMENT_GATEWAY_URL, PAYMENT_GATEWAY_API_KEY and PAYMENT_CARD_TOKEN_URL must be set together")
 	}
 	return errors.Join(
-		checkServiceURL("PAYMENT_GATEWAY_URL", config.PaymentGatewayURL),
-		checkPublicURL("PAYMENT_CARD_TOKEN_URL", config.PaymentCardTokenURL),
+		validateServiceURL("PAYMENT_GATEWAY_URL", config.PaymentGatewayURL),
+		validatePublicURL("PAYMENT_CARD_TOKEN_URL", config.PaymentCardTokenURL),
 	)
 }
 
-func checkPushSettings(config push.Config) error {
+func validatePushSettings(config push.Config) error {
 	if (config.GatewayURL == "") != (config.IOSTopic == "") {
 		return errors.New("PUSH_GATEWAY_URL and PUSH_IOS_TOPIC must be set together")
 	}
-	return checkServiceURL("PUSH_GATEWAY_URL", config.GatewayURL)
+	return validateServiceURL("PUSH_GATEWAY_URL", config.GatewayURL)
 }
 
-func checkMinimum(name string, value, minimum int) error {
+func validateMinimum(name string, value, minimum int) error {
 	if value < minimum {
 		return fmt.Errorf("%s is %d and must be at least %d", name, value, minimum)
 	}
 	return nil
 }
 
-// checkServiceURL checks an optional URL that only the server calls, possibly on a private network.
-func checkServiceURL(name, value string) error {
+// validateServiceURL checks an optional URL that only the server calls, possibly on a private network.
+func validateServiceURL(name, value string) error {
 	if value == "" {
 		return nil
 	}
@@ -102,13 +102,13 @@ func checkServiceURL(name, value string) error {
 	return nil
 }
 
-// checkPublicURL checks a URL to which phones send tokens or card numbers.
-func checkPublicURL(name, value string) error {
+// validatePublicURL checks a URL to which phones send tokens or card numbers.
+func validatePublicURL(name, value string) error {
 	parsed, err := url.Parse(value)
 	if err == nil && parsed.Scheme == "http" && !isLoopbackHost(parsed.Hostname()) {
 		return fmt.Errorf("%s must use https unless its host is loopback", name)
 	}
-	return checkServiceURL(name, value)
+	return validateServiceURL(name, value)
 }
 
 func isLoopbackHost(host string) bool {

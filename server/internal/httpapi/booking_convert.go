@@ -14,7 +14,7 @@ import (
 
 // toBookings maps bookings as the scope's user, a participant of each, may see them.
 func (s *Server) toBookings(ctx context.Context, scope business.Scope, records []*booking.Booking) ([]api.Booking, error) {
-	waiverStatuses, err := waiver.ListStatuses(s.DB.WithContext(ctx), listWaiverIDs(records), []uuid.UUID{scope.UserID})
+	waiverStatuses, err := waiver.LoadStatusIndex(s.DB.WithContext(ctx), listWaiverIDs(records), []uuid.UUID{scope.UserID})
 	if err != nil {
 		return nil, err
 	}
@@ -50,7 +50,7 @@ func toBookingOfParticipant(
 		Session:            toSessionSummary(record.Session, owner),
 		Status:             api.BookingStatus(record.Status),
 		CancellationReason: (*api.CancellationReason)(subject.CancellationReason),
-		Waivers:            toAPIWaiverStatuses(waiverStatuses.List(*subject.UserID, record.Session.WaiverIDs), owner.Location()),
+		Waivers:            toWaiverStatuses(waiverStatuses.List(*subject.UserID, record.Session.WaiverIDs), owner),
 		OrderID:            subject.OrderID,
 		CancelCutoffAt:     owner.ToLocalTime(record.GetCancelCutoff()),
 		CheckinOpensAt:     owner.ToLocalTime(checkinOpensAt),

@@ -18,7 +18,7 @@ func (s *Server) ListChargeRequests(
 	ctx context.Context, request api.ListChargeRequestsRequestObject,
 ) (api.ListChargeRequestsResponseObject, error) {
 	scope, params := getScope(ctx), request.Params
-	page, err := chargerequest.List(s.DB.WithContext(ctx), scope.Filter(), newPageRequest(params.Cursor, params.Limit))
+	page, err := chargerequest.List(s.DB.WithContext(ctx), scope.ToFilter(), newPageRequest(params.Cursor, params.Limit))
 	if err != nil {
 		return nil, err
 	}
@@ -81,7 +81,7 @@ func toChargeRequest(record chargerequest.ChargeRequest, owner business.Business
 		Amount:     toMoney(record.Amount, owner),
 		Reason:     record.Reason,
 		Method:     api.ChargeMethod(record.Method),
-		Status:     api.ChargeRequestStatus(record.StatusAt(now)),
+		Status:     api.ChargeRequestStatus(record.GetStatusAt(now)),
 		OrderID:    record.OrderID,
 		ExpiresAt:  owner.ToLocalTime(record.ExpiresAt),
 		CreatedAt:  owner.ToLocalTime(record.CreatedAt),

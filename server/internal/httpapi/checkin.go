@@ -12,8 +12,8 @@ func (s *Server) CheckIn(ctx context.Context, request api.CheckInRequestObject) 
 	if err != nil {
 		return nil, err
 	}
-	response, err := s.toBooking(ctx, scope, record)
-	return api.CheckIn200JSONResponse(response), err
+	result, err := s.toBooking(ctx, scope, record)
+	return api.CheckIn200JSONResponse(result), err
 }
 
 func (s *Server) CheckInByCode(ctx context.Context, request api.CheckInByCodeRequestObject) (api.CheckInByCodeResponseObject, error) {
@@ -22,6 +22,6 @@ func (s *Server) CheckInByCode(ctx context.Context, request api.CheckInByCodeReq
 	if err != nil {
 		return nil, err
 	}
-	response, err := s.toStaffBooking(ctx, owner, record)
-	return api.CheckInByCode200JSONResponse(response), err
+	result, err := s.toStaffBooking(ctx, owner, record)
+	return api.CheckInByCode200JSONResponse(result), err
 }

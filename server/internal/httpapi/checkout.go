@@ -24,7 +24,7 @@ func (s *Server) QuoteOrder(ctx context.Context, request api.QuoteOrderRequestOb
 		Lines:         toOrderLines(quote.Lines, pending.Title, names, scope.Business),
 		Total:         toMoney(quote.Total, scope.Business),
 		Payments:      toPayments(quote.Payments, nil, scope.Business),
-		QuoteHash:     quote.Hash(),
+		QuoteHash:     quote.ComputeHash(),
 		HasPassChoice: quote.HasPassChoice,
 		SkippedEntitlements: mapSlice(quote.Skipped, func(skipped pricing.SkippedEntitlement) api.SkippedEntitlement {
 			return api.SkippedEntitlement{
@@ -45,8 +45,8 @@ func (s *Server) PayOrder(ctx context.Context, request api.PayOrderRequestObject
 	if err != nil {
 		return nil, err
 	}
-	response, err := s.toOrderDetail(ctx, state)
-	return api.PayOrder200JSONResponse(response), err
+	result, err := s.toOrderDetail(ctx, state)
+	return api.PayOrder200JSONResponse(result), err
 }
 
 func newCheckoutOptions(voucherCode *string, applyCredit, preferPass *bool) checkout.Options {

@@ -56,8 +56,8 @@ func (p fieldProblems) add(field, problem string) {
 	}
 }
 
-// checkText refuses the text that PostgreSQL cannot store.
-func (p fieldProblems) checkText(field, text string) {
+// validateText refuses the text that PostgreSQL cannot store.
+func (p fieldProblems) validateText(field, text string) {
 	if strings.ContainsRune(text, 0) || !utf8.ValidString(text) {
 		p.add(field, "must be UTF-8 text without U+0000")
 	}

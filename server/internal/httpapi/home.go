@@ -10,7 +10,7 @@ import (
 )
 
 func (s *Server) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.GetHomeResponseObject, error) {
-	scope, now := getScope(ctx), getRequestTime(ctx)
+	scope, now := getScope(ctx), s.Clock.Now()
 	records, err := s.Reservations.ListUpcomingBookings(ctx, scope)
 	if err != nil {
 		return nil, err
@@ -35,7 +35,7 @@ func (s *Server) GetHome(ctx context.Context, _ api.GetHomeRequestObject) (api.G
 	}, nil
 }
 
-// listUnsignedWaivers returns, once each, the waivers that still stand between bookings and check-in.
+// listUnsignedWaivers returns, once each, the unsigned waivers that confirmed bookings require.
 func listUnsignedWaivers(bookings []api.Booking) []api.WaiverStatus {
 	unsigned := []api.WaiverStatus{}
 	isListed := map[uuid.UUID]bool{}

@@ -59,17 +59,17 @@ func validateParameters(c *gin.Context, parameters openapi3.Parameters, problems
 	}
 	for _, pathParameter := range c.Params {
 		input.PathParams[pathParameter.Key] = pathParameter.Value
-		problems.checkText(pathParameter.Key, pathParameter.Value)
+		problems.validateText(pathParameter.Key, pathParameter.Value)
 	}
 	for name, values := range input.GetQueryParams() {
-		problems.checkText(name, values[0])
+		problems.validateText(name, values[0])
 		if len(values) > 1 {
 			problems.add(name, "must be given at most once")
 		}
 	}
 	for _, parameter := range parameters {
 		if parameter.Value.In == openapi3.ParameterInHeader {
-			problems.checkText(parameter.Value.Name, c.GetHeader(parameter.Value.Name))
+			problems.validateText(parameter.Value.Name, c.GetHeader(parameter.Value.Name))
 		}
 		problems.addValidationError(parameter.Value.Name, openapi3filter.ValidateParameter(c, input, parameter.Value))
 	}
@@ -110,7 +110,7 @@ func validateBody(body []byte, definition *openapi3.RequestBody, problems fieldP
 func trimStrings(value any, field string, problems fieldProblems) any {
 	switch typed := value.(type) {
 	case string:
-		problems.checkText(field, typed)
+		problems.validateText(field, typed)
 		return strings.TrimSpace(typed)
 	case []any:
 		for index, item := range typed {
@@ -118,7 +118,7 @@ func trimStrings(value any, field string, problems fieldProblems) any {
 		}
 	case map[string]any:
 		for key, item := range typed {
-			problems.checkText(field, key)
+			problems.validateText(field, key)
 			typed[key] = trimStrings(item, joinFieldPath(field, key), problems)
 		}
 	}

@@ -24,7 +24,7 @@ func findParticipantNames(db *gorm.DB, orders ...order.Order) (participantNames,
 			participantIDs = append(participantIDs, line.ParticipantID)
 		}
 	}
-	return booking.GetParticipantNames(db, participantIDs)
+	return booking.FindParticipantNames(db, participantIDs)
 }
 
 func toOrder(record order.Order, names participantNames, owner business.Business) api.Order {
@@ -32,7 +32,7 @@ func toOrder(record order.Order, names participantNames, owner business.Business
 		ID:              record.ID,
 		BusinessID:      record.BusinessID,
 		UserID:          record.UserID,
-		Kind:            api.OrderKind(record.Kind()),
+		Kind:            api.OrderKind(record.GetKind()),
 		Title:           record.Title,
 		Lines:           toOrderLines(record.Lines, record.Title, names, owner),
 		Total:           toMoney(record.Total, owner),
@@ -50,7 +50,7 @@ func toOrder(record order.Order, names participantNames, owner business.Business
 
 func toOrderLines(lines []pricing.Line, title string, names participantNames, owner business.Business) []api.OrderLine {
 	return mapSlice(lines, func(line pricing.Line) api.OrderLine {
-		converted := api.OrderLine{
+		result := api.OrderLine{
 			Label:           title,
 			Amount:          toMoney(line.Amount, owner),
 			ListPrice:       toMoney(line.Price, owner),
@@ -60,44 +60,44 @@ func toOrderLines(lines []pricing.Line, title string, names participantNames, ow
 			ParticipantName: toOptional(names[line.ParticipantID]),
 		}
 		if coverage := line.Coverage; coverage != nil {
-			converted.Label = title + ", covered by " + coverage.Name
-			converted.CoveredBy = &coverage.EntitlementID
-			converted.Coverage = &api.Coverage{Type: api.EntitlementType(coverage.Type), Name: coverage.Name}
+			result.Label = title + ", covered by " + coverage.Name
+			result.CoveredBy = &coverage.EntitlementID
+			result.Coverage = &api.Coverage{Type: api.EntitlementType(coverage.Type), Name: coverage.Name}
 			if coverage.Type == wallet.TypePack {
-				converted.Coverage.CreditsLeft = new(int(coverage.CreditsLeft))
+				result.Coverage.CreditsLeft = new(int(coverage.CreditsLeft))
 			}
 		}
-		return converted
+		return result
 	})
 }
 
 func toPayments(payments []pricing.Payment, card *payment.CardSummary, owner business.Business) []api.Payment {
 	return mapSlice(payments, func(part pricing.Payment) api.Payment {
-		converted := api.Payment{
+		result := api.Payment{
 			Method:          api.PaymentMethod(part.Method),
 			Amount:          toMoney(part.Amount, owner),
 			EntitlementName: toOptional(part.EntitlementName),
 		}
 		if part.Method == pricing.MethodCard {
-			converted.Card = (*api.CardSummary)(card)
+			result.Card = (*api.CardSummary)(card)
 		}
-		return converted
+		return result
 	})
 }
 
 func toRefunds(refunds order.Refunds, owner business.Business) []api.Refund {
 	return mapSlice(refunds, func(refund order.Refund) api.Refund {
-		converted := api.Refund{
+		result := api.Refund{
 			Method:          api.RefundMethod(refund.Method),
 			EntitlementName: toOptional(refund.EntitlementName),
 			Card:            (*api.CardSummary)(refund.Card),
 			At:              toOptionalLocalTime(refund.At, owner),
 		}
 		if refund.Method == pricing.MethodPack {
-			converted.CreditCount = new(int(refund.Amount))
+			result.CreditCount = new(int(refund.Amount))
 		} else {
-			converted.Amount = new(toMoney(refund.Amount, owner))
+			result.Amount = new(toMoney(refund.Amount, owner))
 		}
-		return converted
+		return result
 	})
 }

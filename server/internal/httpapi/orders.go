@@ -19,13 +19,13 @@ func (s *Server) GetOrder(ctx context.Context, request api.GetOrderRequestObject
 	if err != nil {
 		return nil, err
 	}
-	response, err := s.toOrderDetail(ctx, state)
-	return api.GetOrder200JSONResponse(response), err
+	result, err := s.toOrderDetail(ctx, state)
+	return api.GetOrder200JSONResponse(result), err
 }
 
 func (s *Server) ListOrders(ctx context.Context, request api.ListOrdersRequestObject) (api.ListOrdersResponseObject, error) {
 	scope, params := getScope(ctx), request.Params
-	page, names, err := s.listReceipts(ctx, scope.Filter(), newPageRequest(params.Cursor, params.Limit))
+	page, names, err := s.listReceipts(ctx, scope.ToFilter(), newPageRequest(params.Cursor, params.Limit))
 	if err != nil {
 		return nil, err
 	}
@@ -75,7 +75,7 @@ func (s *Server) toOrderDetail(ctx context.Context, state checkout.OrderState) (
 		return api.Order{}, err
 	}
 	detail := toOrder(state.Order, names, scope.Business)
-	detail.ChallengeURL = toOptional(publicurl.Resolve(ctx, state.ChallengeURL()))
+	detail.ChallengeURL = toOptional(publicurl.Resolve(ctx, state.GetChallengeURL()))
 	if len(state.Attempts) > 0 {
 		lastAttempt := state.Attempts[0]
 		detail.LastPaymentAttempt = &api.PaymentAttempt{

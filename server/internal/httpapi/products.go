@@ -81,7 +81,7 @@ func toProducts(products []product.Product, owner business.Business) []api.Produ
 }
 
 func toProduct(record product.Product, owner business.Business) api.Product {
-	converted := api.Product{
+	result := api.Product{
 		ID:               record.ID,
 		BusinessID:       record.BusinessID,
 		Type:             api.EntitlementType(record.Type),
@@ -94,10 +94,10 @@ func toProduct(record product.Product, owner business.Business) api.Product {
 		IsArchived:       record.IsArchived,
 	}
 	if record.Type == wallet.TypePack {
-		converted.CreditsTotal = new(int(record.InitialBalance))
+		result.CreditsTotal = new(int(record.InitialBalance))
 	}
 	if record.Type == wallet.TypeVoucher {
-		converted.ValueLeft = new(toMoney(record.InitialBalance, owner))
+		result.ValueLeft = new(toMoney(record.InitialBalance, owner))
 	}
-	return converted
+	return result
 }

@@ -18,7 +18,7 @@ func init() {
 type Options struct {
 	// GetBaseURL returns the base of the absolute URLs that a request's response and emails contain.
 	GetBaseURL func(*http.Request) string
-	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is trusted.
 	TrustedProxies []string
 	// The limits apply to each client address. Zero means no limit.
 	RequestsPerMinute       uint64

@@ -57,7 +57,7 @@ func (s *Server) toStaffBookings(
 	ctx context.Context, owner business.Business, records []*booking.Booking,
 ) ([]api.Booking, error) {
 	db := s.DB.WithContext(ctx)
-	waiverStatuses, err := waiver.ListStatuses(db, listWaiverIDs(records), listParticipantUserIDs(records))
+	waiverStatuses, err := waiver.LoadStatusIndex(db, listWaiverIDs(records), listParticipantUserIDs(records))
 	if err != nil {
 		return nil, err
 	}
@@ -82,7 +82,7 @@ func toStaffParticipants(record *booking.Booking, owner business.Business, waive
 	return mapSlice(participants, func(participant *booking.Participant) api.Participant {
 		statuses := waiverStatuses.List(fromOptional(participant.UserID), record.Session.WaiverIDs)
 		result := toParticipant(record, participant, owner)
-		result.Email, result.Waivers = toOptional(participant.Email), new(toAPIWaiverStatuses(statuses, owner.Location()))
+		result.Email, result.Waivers = toOptional(participant.Email), new(toWaiverStatuses(statuses, owner))
 		return result
 	})
 }

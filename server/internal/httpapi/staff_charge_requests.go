@@ -52,9 +52,9 @@ func (s *Server) CreateChargeRequest(
 	if err != nil {
 		return nil, err
 	}
-	response := toChargeRequest(created, scope.Business, now)
-	response.CustomerID = &body.CustomerID
-	return api.CreateChargeRequest201JSONResponse(response), nil
+	result := toChargeRequest(created, scope.Business, now)
+	result.CustomerID = &body.CustomerID
+	return api.CreateChargeRequest201JSONResponse(result), nil
 }
 
 func (s *Server) ExpireChargeRequest(

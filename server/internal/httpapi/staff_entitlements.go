@@ -53,9 +53,9 @@ func (s *Server) IssueEntitlement(
 	if err != nil {
 		return nil, err
 	}
-	response := toEntitlement(entitlement, owner, now)
-	response.CustomerID = body.CustomerID
-	return api.IssueEntitlement201JSONResponse(response), nil
+	result := toEntitlement(entitlement, owner, now)
+	result.CustomerID = body.CustomerID
+	return api.IssueEntitlement201JSONResponse(result), nil
 }
 
 func (s *Server) RevokeEntitlement(

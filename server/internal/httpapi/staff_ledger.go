@@ -49,7 +49,7 @@ func (s *Server) CreateLedgerEntry(
 	if err != nil {
 		return nil, err
 	}
-	response := toLedgerEntry(entry, scope.Business)
-	response.CustomerID = &body.CustomerID
-	return api.CreateLedgerEntry201JSONResponse(response), nil
+	result := toLedgerEntry(entry, scope.Business)
+	result.CustomerID = &body.CustomerID
+	return api.CreateLedgerEntry201JSONResponse(result), nil
 }

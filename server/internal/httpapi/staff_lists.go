@@ -15,7 +15,7 @@ func (s *Server) newStaffFilter(ctx context.Context, customerID *uuid.UUID) (bus
 		return business.Filter{BusinessID: getStaffBusiness(ctx).ID}, nil
 	}
 	scope, err := s.loadCustomerScope(ctx, *customerID)
-	return scope.Filter(), err
+	return scope.ToFilter(), err
 }
 
 func (s *Server) loadCustomerScope(ctx context.Context, customerID uuid.UUID) (business.Scope, error) {

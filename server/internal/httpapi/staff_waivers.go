@@ -20,14 +20,14 @@ func (s *Server) ListStaffWaivers(
 
 func (s *Server) CreateWaiver(ctx context.Context, request api.CreateWaiverRequestObject) (api.CreateWaiverResponseObject, error) {
 	created, err := database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (waiver.Waiver, error) {
-		return waiver.Create(tx, getStaffBusiness(ctx), parseWaiverContent(*request.Body))
+		return waiver.Create(tx, getStaffBusiness(ctx), fromWaiverContent(*request.Body))
 	})
 	return api.CreateWaiver201JSONResponse(toWaiver(created)), err
 }
 
 func (s *Server) ReviseWaiver(ctx context.Context, request api.ReviseWaiverRequestObject) (api.ReviseWaiverResponseObject, error) {
 	revised, err := database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (waiver.Waiver, error) {
-		return waiver.Revise(tx, getStaffBusiness(ctx), request.ID, parseWaiverContent(*request.Body))
+		return waiver.Revise(tx, getStaffBusiness(ctx), request.ID, fromWaiverContent(*request.Body))
 	})
 	return api.ReviseWaiver200JSONResponse(toWaiver(revised)), err
 }

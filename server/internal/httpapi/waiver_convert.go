@@ -1,8 +1,6 @@
 package httpapi
 
 import (
-	"time"
-
 	"passfold/server/api"
 	"passfold/server/internal/business"
 	"passfold/server/internal/waiver"
@@ -39,17 +37,18 @@ func toWaiverSignature(signed waiver.SignedWaiver, owner business.Business) api.
 	}
 }
 
-func toAPIWaiverStatuses(statuses []waiver.Status, location *time.Location) []api.WaiverStatus {
+func toWaiverStatuses(statuses []waiver.Status, owner business.Business) []api.WaiverStatus {
 	return mapSlice(statuses, func(status waiver.Status) api.WaiverStatus {
-		item := api.WaiverStatus{ID: status.WaiverID, Title: status.Title, IsSigned: status.IsSigned()}
-		if status.SignedAt != nil {
-			item.SignedAt = new(status.SignedAt.In(location))
+		return api.WaiverStatus{
+			ID:       status.WaiverID,
+			Title:    status.Title,
+			IsSigned: status.IsSigned(),
+			SignedAt: toOptionalLocalTime(status.SignedAt, owner),
 		}
-		return item
 	})
 }
 
-func parseWaiverContent(body api.WaiverContent) waiver.Content {
+func fromWaiverContent(body api.WaiverContent) waiver.Content {
 	fields := mapSlice(body.Fields, func(field api.WaiverField) waiver.Field {
 		return waiver.Field{
 			Key:        field.Key,

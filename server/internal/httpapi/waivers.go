@@ -16,7 +16,7 @@ func (s *Server) ListWaivers(ctx context.Context, _ api.ListWaiversRequestObject
 		return nil, err
 	}
 	waiverIDs := mapSlice(waivers, func(source waiver.Waiver) uuid.UUID { return source.ID })
-	statuses, err := waiver.ListStatuses(db, waiverIDs, []uuid.UUID{scope.UserID})
+	statuses, err := waiver.LoadStatusIndex(db, waiverIDs, []uuid.UUID{scope.UserID})
 	if err != nil {
 		return nil, err
 	}

@@ -24,7 +24,7 @@ func (s *Server) ListLedgerEntries(
 ) (api.ListLedgerEntriesResponseObject, error) {
 	scope, params := getScope(ctx), request.Params
 	kind := wallet.LedgerKind(fromOptional(params.Kind))
-	page, err := wallet.ListLedgerEntries(s.DB.WithContext(ctx), scope.Filter(), kind, newPageRequest(params.Cursor, params.Limit))
+	page, err := wallet.ListLedgerEntries(s.DB.WithContext(ctx), scope.ToFilter(), kind, newPageRequest(params.Cursor, params.Limit))
 	if err != nil {
 		return nil, err
 	}

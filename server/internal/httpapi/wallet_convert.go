@@ -19,13 +19,13 @@ func toWallet(held wallet.Wallet, owner business.Business, now time.Time) api.Wa
 }
 
 func toEntitlement(entitlement wallet.Entitlement, owner business.Business, now time.Time) api.Entitlement {
-	converted := api.Entitlement{
+	result := api.Entitlement{
 		ID:               entitlement.ID,
 		BusinessID:       entitlement.BusinessID,
 		UserID:           entitlement.UserID,
 		Type:             api.EntitlementType(entitlement.Type),
 		Name:             entitlement.Name,
-		Status:           api.EntitlementStatus(entitlement.StatusAt(now)),
+		Status:           api.EntitlementStatus(entitlement.GetStatusAt(now)),
 		Code:             entitlement.Code,
 		ValidFrom:        owner.ToLocalTime(entitlement.ValidFrom),
 		ValidTo:          toOptionalLocalTime(entitlement.ValidTo, owner),
@@ -33,13 +33,13 @@ func toEntitlement(entitlement wallet.Entitlement, owner business.Business, now 
 		CoversCompanions: entitlement.CoversCompanions,
 	}
 	if entitlement.Type == wallet.TypePack {
-		converted.CreditsTotal = new(int(entitlement.InitialBalance))
-		converted.CreditsLeft = new(int(entitlement.Balance))
+		result.CreditsTotal = new(int(entitlement.InitialBalance))
+		result.CreditsLeft = new(int(entitlement.Balance))
 	}
 	if entitlement.Type == wallet.TypeVoucher {
-		converted.ValueLeft = new(toMoney(entitlement.Balance, owner))
+		result.ValueLeft = new(toMoney(entitlement.Balance, owner))
 	}
-	return converted
+	return result
 }
 
 func toCategories(categories []string) api.Categories {

@@ -21,7 +21,7 @@
           <p style="margin: 0 0 8px; color: #a34e00; font-size: 12px; font-weight: 700; letter-spacing: 1.8px; text-transform: uppercase">{{.}}</p>
           {{end}}
           <h1 style="margin: 0; font-size: 24px; line-height: 30px; font-weight: 800">{{or .Heading .Subject}}</h1>
-          {{range .Paragraphs}}
+          {{range .ListParagraphs}}
           <p style="margin: 14px 0 0; font-size: 16px; line-height: 24px">{{.}}</p>
           {{end}}
           {{with .Code}}

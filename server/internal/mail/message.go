@@ -32,7 +32,7 @@ type Message struct {
 	Footer      string `json:"footer,omitempty"`
 }
 
-// Paragraphs returns the non-empty lines of Body.
-func (m Message) Paragraphs() []string {
+// ListParagraphs returns the non-empty lines of Body.
+func (m Message) ListParagraphs() []string {
 	return strings.FieldsFunc(m.Body, func(character rune) bool { return character == '\n' })
 }

@@ -23,21 +23,21 @@ type recipient struct {
 // Send stores message in the inbox and announces it to the user's open apps. It also queues push
 // and email when the user's preferences allow the type. It does nothing when the user is not
 // linked to the business, has removed it, or has been deleted.
-func Send(tx *gorm.DB, now time.Time, message Message) error {
-	return sendMessage(tx, now, message, true)
+func Send(tx *gorm.DB, message Message, now time.Time) error {
+	return sendMessage(tx, message, true, now)
 }
 
 // SendWithoutEmail is Send for a message whose email the caller sends with SendEmail.
-func SendWithoutEmail(tx *gorm.DB, now time.Time, message Message) error {
-	return sendMessage(tx, now, message, false)
+func SendWithoutEmail(tx *gorm.DB, message Message, now time.Time) error {
+	return sendMessage(tx, message, false, now)
 }
 
 // SendEmail queues an email regardless of preferences. The address need not belong to a user.
-func SendEmail(tx *gorm.DB, now time.Time, email mail.Message) error {
+func SendEmail(tx *gorm.DB, email mail.Message, now time.Time) error {
 	return outbox.Enqueue(tx, directEmailKind, email, now)
 }
 
-func sendMessage(tx *gorm.DB, now time.Time, message Message, includesEmail bool) error {
+func sendMessage(tx *gorm.DB, message Message, includesEmail bool, now time.Time) error {
 	target, err := getRecipient(tx, message)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil

@@ -32,7 +32,7 @@ func (o Order) takeDebit(tx *gorm.DB, debit pricing.Payment, now time.Time) (err
 		_, err = wallet.ChangeBalance(tx, change, now)
 	case pricing.MethodCredit:
 		change := wallet.LedgerChange{Kind: wallet.KindCredit, Delta: -debit.Amount, Reason: o.Title, OrderID: &o.ID}
-		_, err = wallet.AddLedgerEntry(tx, o.walletKey(), change, now)
+		_, err = wallet.AddLedgerEntry(tx, o.getWalletKey(), change, now)
 	case pricing.MethodCard:
 		// The gateway has already taken it.
 	}
@@ -52,7 +52,7 @@ func (o Order) MarkPaid(tx *gorm.DB, now time.Time) error {
 		return err
 	}
 	o.Status, o.ReceiptNo, o.PaidAt = StatusPaid, &receiptNo, &now
-	wallet.PublishChange(tx, o.walletKey())
+	wallet.PublishChange(tx, o.getWalletKey())
 	return tx.Select("status", "lines", "total", "payments", "intent_id", "card", "entitlement_id", "receipt_no", "paid_at").
 		Updates(&o).Error
 }

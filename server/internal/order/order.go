@@ -62,8 +62,8 @@ type Order struct {
 	PaidAt                 *time.Time
 }
 
-// Kind returns what the order pays for.
-func (o Order) Kind() Kind {
+// GetKind returns what the order pays for.
+func (o Order) GetKind() Kind {
 	switch {
 	case o.BookingID != nil:
 		return KindBooking
@@ -84,7 +84,7 @@ func (o Order) WithoutCard() Order {
 	return o
 }
 
-func (o Order) walletKey() wallet.Key {
+func (o Order) getWalletKey() wallet.Key {
 	return wallet.Key{UserID: o.UserID, BusinessID: o.BusinessID}
 }
 
@@ -110,7 +110,7 @@ func CreateForChargeRequest(
 }
 
 func createPending(tx *gorm.DB, scope business.Scope, pending Order, basket pricing.Basket, now time.Time) (Order, error) {
-	atListPrice := pricing.Price(basket, pricing.Funds{})
+	atListPrice := pricing.PriceBasket(basket, pricing.Funds{})
 	pending.ID = database.NewID()
 	pending.BusinessID, pending.UserID = scope.Business.ID, scope.UserID
 	pending.Status = StatusPending

@@ -18,7 +18,7 @@ func Get(db *gorm.DB, scope business.Scope, orderID uuid.UUID) (Order, error) {
 	if err != nil {
 		return Order{}, err
 	}
-	return found, scope.CheckOwnership(found.BusinessID, found.UserID)
+	return found, scope.RequireOwnership(found.BusinessID, found.UserID)
 }
 
 // GetUnscoped returns any user's order, for jobs.
@@ -41,7 +41,7 @@ func Lock(tx *gorm.DB, orderIDs []uuid.UUID) ([]Order, error) {
 	}
 	keys := make([]wallet.Key, len(orders))
 	for index, locked := range orders {
-		keys[index] = locked.walletKey()
+		keys[index] = locked.getWalletKey()
 	}
 	_, err = wallet.Lock(tx, keys...)
 	return orders, err

@@ -64,7 +64,7 @@ func (o Order) applyRefunds(tx *gorm.DB, refunds Refunds, cause RefundCause, now
 		refund.At = &now
 		o.Refunds = append(o.Refunds, refund)
 	}
-	wallet.PublishChange(tx, o.walletKey())
+	wallet.PublishChange(tx, o.getWalletKey())
 	return tx.Select("status", "refunds", "refunded_participant_ids").Updates(&o).Error
 }
 
@@ -75,7 +75,7 @@ func (o Order) returnToSource(tx *gorm.DB, refund Refund, cause RefundCause, now
 		return payment.EnqueueRefund(tx, *o.IntentID, refund.Amount, now)
 	case pricing.MethodCredit:
 		change := wallet.LedgerChange{Kind: wallet.KindCredit, Delta: refund.Amount, Reason: reason, OrderID: &o.ID}
-		_, err := wallet.AddLedgerEntry(tx, o.walletKey(), change, now)
+		_, err := wallet.AddLedgerEntry(tx, o.getWalletKey(), change, now)
 		return err
 	default:
 		change := wallet.BalanceChange{EntitlementID: refund.EntitlementID, Delta: refund.Amount, Reason: reason, OrderID: o.ID}

@@ -49,7 +49,7 @@ func Enqueue(tx *gorm.DB, kind Kind, payload any, now time.Time) error {
 type Handler struct {
 	Kind    Kind
 	deliver func(ctx context.Context, encodedPayload string) error
-	// retryPeriod is zero for a kind that is never given up.
+	// retryPeriod is zero for a kind that is retried indefinitely.
 	retryPeriod time.Duration
 }
 

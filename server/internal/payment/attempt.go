@@ -26,7 +26,7 @@ const (
 // unconfirmedTimeout exceeds the 30 s for which the gateway lets an intent be confirmed.
 const unconfirmedTimeout = time.Minute
 
-// Attempt is one try at charging the card part of an order. It commits before the gateway is called,
+// Attempt is one charge of the card part of an order. It commits before the gateway is called,
 // and its ID is the intent's id, so that a charge can always be traced to its order.
 type Attempt struct {
 	ID      uuid.UUID
@@ -49,7 +49,7 @@ func (a Attempt) IsOpen() bool {
 // ApplyIntent returns the attempt as it stands once the gateway has reported intent.
 func (a Attempt) ApplyIntent(intent Intent, now time.Time) Attempt {
 	switch {
-	// Money that was taken is accounted for, even by an attempt that had been given up.
+	// Money that was taken is accounted for, even by an attempt that had been marked as failed.
 	case intent.Status == IntentSucceeded && a.Status != AttemptRefunded:
 		a.Status, a.ChallengeURL = AttemptSucceeded, ""
 	case intent.Status == IntentDeclined && a.IsOpen():
@@ -110,7 +110,7 @@ func ListOpenAttempts(db *gorm.DB) ([]Attempt, error) {
 	return attempts, err
 }
 
-// TableName implements GORM's Tabler.
+// TableName implements schema.Tabler.
 func (Attempt) TableName() string {
 	return "payment_attempts"
 }

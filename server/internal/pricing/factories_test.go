@@ -74,7 +74,7 @@ func markRevoked(entitlement *wallet.Entitlement) {
 }
 
 func priceWith(basket pricing.Basket, entitlements ...wallet.Entitlement) pricing.Quote {
-	return pricing.Price(basket, pricing.Funds{Entitlements: entitlements})
+	return pricing.PriceBasket(basket, pricing.Funds{Entitlements: entitlements})
 }
 
 func listAmounts(quote pricing.Quote) []int64 {

@@ -82,14 +82,14 @@ func TestPackIsUsedBeforePassAndTheChoiceIsOffered(t *testing.T) {
 }
 
 func TestPreferPassUsesThePassAndKeepsTheChoice(t *testing.T) {
-	quote := pricing.Price(newBasket(0), pricing.Funds{Entitlements: []wallet.Entitlement{newPass(), newPack(5)}, PreferPass: true})
+	quote := pricing.PriceBasket(newBasket(0), pricing.Funds{Entitlements: []wallet.Entitlement{newPass(), newPack(5)}, PreferPass: true})
 
 	assert.Equal(t, wallet.TypePass, quote.Lines[0].Coverage.Type)
 	assert.True(t, quote.HasPassChoice)
 }
 
 func TestPreferPassWithoutAPassUsesThePack(t *testing.T) {
-	quote := pricing.Price(newBasket(0), pricing.Funds{Entitlements: []wallet.Entitlement{newPack(5)}, PreferPass: true})
+	quote := pricing.PriceBasket(newBasket(0), pricing.Funds{Entitlements: []wallet.Entitlement{newPack(5)}, PreferPass: true})
 
 	assert.Equal(t, wallet.TypePack, quote.Lines[0].Coverage.Type)
 	assert.False(t, quote.HasPassChoice)

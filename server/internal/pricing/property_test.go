@@ -53,7 +53,7 @@ func TestNoAmountIsNegativeAndNoPaymentIsZero(t *testing.T) {
 	for seed := range seedCount {
 		input := scenarios.Example(seed)
 
-		quote := pricing.Price(input.basket, input.funds)
+		quote := pricing.PriceBasket(input.basket, input.funds)
 
 		require.GreaterOrEqual(t, slices.Min(listAmounts(quote)), int64(0), "seed %d", seed)
 		for _, part := range quote.Payments {
@@ -66,7 +66,7 @@ func TestLinesAndPaymentsBothAddUpToTheTotal(t *testing.T) {
 	for seed := range seedCount {
 		input := scenarios.Example(seed)
 
-		quote := pricing.Price(input.basket, input.funds)
+		quote := pricing.PriceBasket(input.basket, input.funds)
 
 		var lineSum, paymentSum int64
 		for _, line := range quote.Lines {
@@ -84,7 +84,7 @@ func TestNoDebitExceedsItsBalance(t *testing.T) {
 	for seed := range seedCount {
 		input := scenarios.Example(seed)
 
-		for _, debit := range pricing.Price(input.basket, input.funds).ListDebits() {
+		for _, debit := range pricing.PriceBasket(input.basket, input.funds).ListDebits() {
 			if debit.Method != pricing.MethodCard {
 				require.LessOrEqual(t, debit.Amount, getBalance(input.funds, debit), "seed %d", seed)
 			}
@@ -97,7 +97,7 @@ func TestPricingLeavesEntitlementsUnchanged(t *testing.T) {
 		input := scenarios.Example(seed)
 		expected := slices.Clone(input.funds.Entitlements)
 
-		pricing.Price(input.basket, input.funds)
+		pricing.PriceBasket(input.basket, input.funds)
 
 		require.Equal(t, expected, input.funds.Entitlements, "seed %d", seed)
 	}

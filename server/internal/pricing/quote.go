@@ -55,9 +55,9 @@ type Quote struct {
 	Skipped       []SkippedEntitlement
 }
 
-// Price runs the five pricing steps: member rate, pack, pass, then voucher, credit and card, with a
+// PriceBasket runs the five pricing steps: member rate, pack, pass, then voucher, credit and card, with a
 // total that never goes below 0.
-func Price(basket Basket, funds Funds) Quote {
+func PriceBasket(basket Basket, funds Funds) Quote {
 	lines := PriceLines(basket, funds.Entitlements, funds.PreferPass)
 	alternativeLines := PriceLines(basket, funds.Entitlements, !funds.PreferPass)
 
@@ -118,8 +118,8 @@ func (b Breakdown) ListDebits() []Payment {
 	return slices.Concat(ListPackPayments(b.Lines), b.Payments)
 }
 
-// CardAmount returns the part of Total that is charged to a card.
-func (b Breakdown) CardAmount() int64 {
+// GetCardAmount returns the part of Total that is charged to a card.
+func (b Breakdown) GetCardAmount() int64 {
 	for _, part := range b.Payments {
 		if part.Method == MethodCard {
 			return part.Amount
@@ -128,9 +128,9 @@ func (b Breakdown) CardAmount() int64 {
 	return 0
 }
 
-// Hash identifies the amounts, coverage and payments. It ignores what is left in a pack, which
+// ComputeHash identifies the amounts, coverage and payments. It ignores what is left in a pack, which
 // another booking may change without changing this price.
-func (b Breakdown) Hash() string {
+func (b Breakdown) ComputeHash() string {
 	var content []byte
 	for _, line := range b.Lines {
 		content = fmt.Appendln(content, "line", line.ParticipantID, line.Amount)

@@ -11,7 +11,7 @@ import (
 func TestTotalIsPaidByVoucherThenCreditThenCard(t *testing.T) {
 	voucher := newVoucher(500)
 
-	quote := pricing.Price(newBasket(0), pricing.Funds{Voucher: voucher, Credit: 400})
+	quote := pricing.PriceBasket(newBasket(0), pricing.Funds{Voucher: voucher, Credit: 400})
 
 	assert.Equal(t, []pricing.Payment{
 		{Method: pricing.MethodVoucher, Amount: 500, EntitlementID: voucher.ID, EntitlementName: "voucher"},
@@ -21,20 +21,20 @@ func TestTotalIsPaidByVoucherThenCreditThenCard(t *testing.T) {
 }
 
 func TestCreditAboveTheTotalPaysOnlyTheTotal(t *testing.T) {
-	quote := pricing.Price(newBasket(0), pricing.Funds{Credit: 9000})
+	quote := pricing.PriceBasket(newBasket(0), pricing.Funds{Credit: 9000})
 
 	assert.Equal(t, []pricing.Payment{{Method: pricing.MethodCredit, Amount: 1500}}, quote.Payments)
 }
 
 func TestHashChangesWithTheCoveringEntitlement(t *testing.T) {
-	assert.NotEqual(t, priceWith(newBasket(0), newPass()).Hash(), priceWith(newBasket(0), newPack(5)).Hash())
+	assert.NotEqual(t, priceWith(newBasket(0), newPass()).ComputeHash(), priceWith(newBasket(0), newPack(5)).ComputeHash())
 }
 
 func TestHashChangesWithThePartsOfAnEqualTotal(t *testing.T) {
-	before := pricing.Price(newBasket(0), pricing.Funds{Credit: 400})
-	after := pricing.Price(newBasket(0), pricing.Funds{Credit: 300})
+	before := pricing.PriceBasket(newBasket(0), pricing.Funds{Credit: 400})
+	after := pricing.PriceBasket(newBasket(0), pricing.Funds{Credit: 300})
 
-	assert.NotEqual(t, before.Hash(), after.Hash())
+	assert.NotEqual(t, before.ComputeHash(), after.ComputeHash())
 }
 
 func TestHashIgnoresTheCreditsLeftInAPack(t *testing.T) {
@@ -43,5 +43,5 @@ func TestHashIgnoresTheCreditsLeftInAPack(t *testing.T) {
 
 	pack.Balance = 4
 
-	assert.Equal(t, before.Hash(), priceWith(newBasket(0), pack).Hash())
+	assert.Equal(t, before.ComputeHash(), priceWith(newBasket(0), pack).ComputeHash())
 }

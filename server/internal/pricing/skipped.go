@@ -57,7 +57,7 @@ func needsExplanation(entitlement wallet.Entitlement, basket Basket) bool {
 	if entitlement.IsRevoked || entitlement.IsExpiredAt(basket.StartsAt.Add(-maxExplainedExpiryAge)) {
 		return false
 	}
-	return entitlement.CoversCategory(basket.Category) || entitlement.StatusAt(basket.StartsAt) == wallet.StatusActive
+	return entitlement.CoversCategory(basket.Category) || entitlement.GetStatusAt(basket.StartsAt) == wallet.StatusActive
 }
 
 func findSkipReason(entitlement wallet.Entitlement, basket Basket, line Line) SkipReason {

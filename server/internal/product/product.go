@@ -89,5 +89,5 @@ func getProduct(db *gorm.DB, seller business.Business, productID uuid.UUID) (Pro
 	if err != nil {
 		return Product{}, err
 	}
-	return found, seller.CheckOwnership(found.BusinessID)
+	return found, seller.RequireOwnership(found.BusinessID)
 }

@@ -26,7 +26,7 @@ type envelope struct {
 }
 
 // dropSupersededAvailability keeps only the highest revision of each session's availability, so
-// that a rush on one session costs each client one message per batch.
+// that a burst of holds on one session costs each client one message per batch.
 func dropSupersededAvailability(batch []envelope) []envelope {
 	latestRevisions := map[uuid.UUID]int{}
 	for _, message := range batch {

@@ -75,15 +75,15 @@ func sendPaymentLink(
 		Body: fmt.Sprintf("%s. Your share is %s, to pay by %s.", record.Session.Describe(owner),
 			owner.FormatMoney(record.GetItem(companion).Price), owner.FormatTime(*record.PaymentDueAt)),
 	}
-	if err := notification.SendWithoutEmail(tx, now, notice.ToMessage(record, *companion.UserID)); err != nil {
+	if err := notification.SendWithoutEmail(tx, notice.ToMessage(record, *companion.UserID), now); err != nil {
 		return err
 	}
-	return notification.SendEmail(tx, now, mail.Message{
+	return notification.SendEmail(tx, mail.Message{
 		To:           companion.Email,
 		Subject:      notice.Title,
 		Body:         notice.Body + "\nSign in with this email address, and your own member rate, pack or pass will apply.",
 		BusinessName: owner.Name,
 		ActionLabel:  "Pay for your place",
 		ActionURL:    companion.GetPaymentURL(tx.Statement.Context),
-	})
+	}, now)
 }

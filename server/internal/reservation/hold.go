@@ -67,7 +67,7 @@ func createHold(
 		return hold, admitUnderLock(tx, scope, hold, now)
 	}
 
-	// Checking first spares a sold-out session the inserts. AdmitWithoutLock checks again.
+	// Checking first avoids the inserts for a full session. AdmitWithoutLock checks again.
 	if err := listing.RequireCapacityFor(hold.GetPartySize()); err != nil {
 		return nil, err
 	}

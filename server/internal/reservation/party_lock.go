@@ -27,7 +27,7 @@ func lockNewParty(tx *gorm.DB, scope business.Scope, companions []booking.Compan
 		}
 	}
 	if len(members) > 0 {
-		// The booker's lock has its turn among the others.
+		// The booker is sorted with the companions.
 		members = append(members, &booking.Companion{Email: scope.UserEmail})
 	}
 	slices.SortFunc(members, func(a, b *booking.Companion) int { return strings.Compare(a.Email, b.Email) })

@@ -15,7 +15,7 @@ import (
 	"passfold/server/internal/database"
 )
 
-// LinkStatus says what has become of a payment link.
+// LinkStatus is the state of a payment link.
 type LinkStatus string
 
 // The values of PaymentLink.status in openapi.yaml.
@@ -33,7 +33,7 @@ type PaymentLink struct {
 	Companion *booking.Participant
 }
 
-// GetStatus returns LinkPaid also when the link ran out and the booker of a private hire covers it.
+// GetStatus returns LinkPaid also when the link has expired and the booker of a private hire covers it.
 func (l PaymentLink) GetStatus() LinkStatus {
 	switch {
 	case l.Companion.PaymentStatus == booking.PaymentExpired:

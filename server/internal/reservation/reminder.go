@@ -41,9 +41,10 @@ func sendReminder(tx *gorm.DB, reminder booking.Reminder, now time.Time) error {
 	if err != nil {
 		return err
 	}
-	return notification.Send(tx, now, booking.Notice{
+	notice := booking.Notice{
 		Type:  notification.TypeReminder,
 		Title: "Coming up: " + record.Session.Title,
 		Body:  fmt.Sprintf("%s, %s. See you at %s.", owner.FormatTime(record.StartsAt), record.Session.ResourceName, owner.Name),
-	}.ToMessage(record, *recipient.UserID))
+	}
+	return notification.Send(tx, notice.ToMessage(record, *recipient.UserID), now)
 }

@@ -56,7 +56,7 @@ func (s *Service) Reschedule(
 		if err != nil {
 			return nil, err
 		}
-		if err := requireMovable(record, now); err != nil {
+		if err := requireReschedulable(record, now); err != nil {
 			return nil, err
 		}
 		if err := requireSuitableTarget(tx, record, target.Session, now); err != nil {
@@ -96,7 +96,7 @@ func lockPartyAndSessions(tx *gorm.DB, scope business.Scope, bookingID, targetID
 	return schedule.LockAll(tx, []uuid.UUID{record.SessionID, targetID})
 }
 
-func requireMovable(record *booking.Booking, now time.Time) error {
+func requireReschedulable(record *booking.Booking, now time.Time) error {
 	switch {
 	case record.Status == booking.StatusCancelled:
 		return apperror.New(apperror.BookingCancelled, "booking %s is cancelled", record.ID)
@@ -120,7 +120,7 @@ func requireSuitableTarget(db *gorm.DB, record *booking.Booking, target schedule
 	if err := target.RequireBookable(now); err != nil {
 		return err
 	}
-	if err := record.CheckPartyAgainst(target, now); err != nil {
+	if err := record.RequireValidPartyFor(target, now); err != nil {
 		return err
 	}
 	if err := requirePayersNotBooked(db, record, target.ID); err != nil {

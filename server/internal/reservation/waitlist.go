@@ -88,7 +88,7 @@ func (s *Service) ClaimOffer(
 		}
 		switch entry.Status {
 		case waitlist.StatusOffered:
-			if err := booking.CheckPartySize(1+len(companions), entry.PartySize); err != nil {
+			if err := booking.RequirePartySizeWithin(1+len(companions), entry.PartySize); err != nil {
 				return nil, err
 			}
 			return createHold(tx, scope, entry.SessionID, companions, now)
@@ -114,7 +114,7 @@ func requireJoinable(db *gorm.DB, session schedule.Session, userID uuid.UUID, pa
 	if err := session.RequireBookable(now); err != nil {
 		return err
 	}
-	if err := booking.CheckPartySize(partySize, min(session.MaxPartySize, session.Capacity)); err != nil {
+	if err := booking.RequirePartySizeWithin(partySize, min(session.MaxPartySize, session.Capacity)); err != nil {
 		return err
 	}
 	if err := booking.RequireNotBooked(db, session.ID, userID); err != nil {

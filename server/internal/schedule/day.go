@@ -39,7 +39,7 @@ func FilterByDate(query *gorm.DB, owner business.Business, date time.Time) *gorm
 
 // GetStartOfDay returns the first instant of date's calendar day in owner's time zone.
 func GetStartOfDay(owner business.Business, date time.Time) time.Time {
-	start := time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, owner.Location())
+	start := time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, owner.GetLocation())
 	// Where a clock change skips midnight, time.Date can return 23:00 of the previous day.
 	if start.Hour() == 23 {
 		return start.Add(time.Hour)

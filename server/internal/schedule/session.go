@@ -10,7 +10,7 @@ import (
 	"passfold/server/internal/business"
 )
 
-// Status says whether a session takes place.
+// Status says whether a session is open or cancelled.
 type Status string
 
 // The values of the SessionStatus schema in openapi.yaml.

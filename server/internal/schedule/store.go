@@ -17,7 +17,7 @@ func Get(db *gorm.DB, owner business.Business, sessionID uuid.UUID) (Session, er
 	if err != nil {
 		return Session{}, err
 	}
-	return session, owner.CheckOwnership(session.BusinessID)
+	return session, owner.RequireOwnership(session.BusinessID)
 }
 
 // LockAll locks sessions by ascending id, for a transaction that goes on to change several.

@@ -19,7 +19,7 @@ func Get(db *gorm.DB, scope business.Scope, entryID uuid.UUID) (*Entry, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &entry, scope.CheckOwnership(entry.Session.BusinessID, entry.UserID)
+	return &entry, scope.RequireOwnership(entry.Session.BusinessID, entry.UserID)
 }
 
 // ListActive returns the user's active entries at one business, soonest session first.
@@ -76,14 +76,14 @@ func PublishChange(tx *gorm.DB, entry *Entry) {
 
 // Notify sends the entry's user a notification that opens the entry.
 func Notify(tx *gorm.DB, entry *Entry, messageType notification.Type, title, body string, now time.Time) error {
-	return notification.Send(tx, now, notification.Message{
+	return notification.Send(tx, notification.Message{
 		UserID:          entry.UserID,
 		BusinessID:      entry.Session.BusinessID,
 		WaitlistEntryID: &entry.ID,
 		Type:            messageType,
 		Title:           title,
 		Body:            body,
-	})
+	}, now)
 }
 
 // selectEntries loads each entry with its session, whose alias is "Session".

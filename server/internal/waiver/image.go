@@ -44,6 +44,6 @@ func decodeImage(encoded string) ([]byte, error) {
 	return content, nil
 }
 
-func getImageKey(signatureID uuid.UUID) string {
+func formatImageKey(signatureID uuid.UUID) string {
 	return "signatures/" + signatureID.String() + ".png"
 }

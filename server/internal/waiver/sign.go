@@ -23,7 +23,7 @@ type Service struct {
 	Storage *filestorage.Client
 }
 
-// Submission is a completed form.
+// Submission is a user's answers and drawn signature.
 type Submission struct {
 	WaiverID  uuid.UUID
 	Version   int
@@ -51,7 +51,7 @@ func (s *Service) Sign(ctx context.Context, scope business.Scope, submission Sub
 	}
 
 	// The image is uploaded first, so that every stored signature has one.
-	imageKey := getImageKey(signature.ID)
+	imageKey := formatImageKey(signature.ID)
 	if err := s.Storage.Put(ctx, imageKey, filestorage.File{ContentType: "image/png", Content: image}); err != nil {
 		return SignedWaiver{}, err
 	}
@@ -99,5 +99,5 @@ func (s *Service) deleteOrphanedImage(ctx context.Context, signature Signature) 
 	if err != nil || isStored {
 		return err
 	}
-	return filestorage.EnqueueDeletion(db, getImageKey(signature.ID), signature.SignedAt)
+	return filestorage.EnqueueDeletion(db, formatImageKey(signature.ID), signature.SignedAt)
 }

@@ -26,7 +26,7 @@ type Signature struct {
 	SignedAt time.Time
 }
 
-// TableName implements GORM's Tabler.
+// TableName implements schema.Tabler.
 func (Signature) TableName() string {
 	return "waiver_signatures"
 }
@@ -85,7 +85,7 @@ func (s *Service) downloadImages(ctx context.Context, signedWaivers []SignedWaiv
 	group.SetLimit(imageDownloadConcurrency)
 	for index, signed := range signedWaivers {
 		group.Go(func() error {
-			file, err := s.Storage.Get(ctx, getImageKey(signed.ID))
+			file, err := s.Storage.Get(ctx, formatImageKey(signed.ID))
 			signedWaivers[index].PNG = file.Content
 			return err
 		})
@@ -101,7 +101,7 @@ func EraseUser(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
 		return err
 	}
 	for _, signatureID := range signatureIDs {
-		if err := filestorage.EnqueueDeletion(tx, getImageKey(signatureID), now); err != nil {
+		if err := filestorage.EnqueueDeletion(tx, formatImageKey(signatureID), now); err != nil {
 			return err
 		}
 	}

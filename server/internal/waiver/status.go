@@ -33,9 +33,9 @@ type signatureKey struct {
 	userID   uuid.UUID
 }
 
-// ListStatuses indexes every pair of waiverIDs and userIDs in two queries, or in none when
+// LoadStatusIndex indexes every pair of waiverIDs and userIDs in two queries, or in none when
 // waiverIDs is empty.
-func ListStatuses(db *gorm.DB, waiverIDs, userIDs []uuid.UUID) (StatusIndex, error) {
+func LoadStatusIndex(db *gorm.DB, waiverIDs, userIDs []uuid.UUID) (StatusIndex, error) {
 	if len(waiverIDs) == 0 {
 		return StatusIndex{}, nil
 	}

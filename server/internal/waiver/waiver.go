@@ -1,4 +1,4 @@
-// Package waiver owns the versioned forms that businesses publish and the signatures on them.
+// Package waiver owns the versioned waivers that businesses publish and the signatures on them.
 package waiver
 
 import (
@@ -11,7 +11,7 @@ import (
 	"passfold/server/internal/realtime"
 )
 
-// Waiver is a form at its current version.
+// Waiver holds the Content of its current version.
 type Waiver struct {
 	ID         uuid.UUID
 	BusinessID uuid.UUID
@@ -51,7 +51,7 @@ func Revise(tx *gorm.DB, owner business.Business, waiverID uuid.UUID, content Co
 	if err != nil {
 		return Waiver{}, err
 	}
-	if err := owner.CheckOwnership(row.BusinessID); err != nil {
+	if err := owner.RequireOwnership(row.BusinessID); err != nil {
 		return Waiver{}, err
 	}
 	row.CurrentVersion++
@@ -78,7 +78,7 @@ func Get(db *gorm.DB, owner business.Business, waiverID uuid.UUID) (Waiver, erro
 	if err != nil {
 		return Waiver{}, err
 	}
-	return current, owner.CheckOwnership(current.BusinessID)
+	return current, owner.RequireOwnership(current.BusinessID)
 }
 
 // List returns the business's waivers, oldest first.

@@ -40,14 +40,14 @@ type Entitlement struct {
 	CreatedAt        time.Time
 }
 
-// HolderID returns the user whose wallet shows the entitlement: its owner, or else its purchaser.
-func (e Entitlement) HolderID() *uuid.UUID {
+// GetHolderID returns the user whose wallet shows the entitlement: its owner, or else its purchaser.
+func (e Entitlement) GetHolderID() *uuid.UUID {
 	return cmp.Or(e.UserID, e.PurchaserID)
 }
 
 // IsHeldBy reports whether the entitlement is in the user's wallet.
 func (e Entitlement) IsHeldBy(userID uuid.UUID) bool {
-	holderID := e.HolderID()
+	holderID := e.GetHolderID()
 	return holderID != nil && *holderID == userID
 }
 
@@ -66,8 +66,8 @@ func (e Entitlement) CoversSession(category string, startsAt time.Time) bool {
 	return !e.IsRevoked && e.CoversCategory(category) && !startsAt.Before(e.ValidFrom) && !e.IsExpiredAt(startsAt)
 }
 
-// StatusAt returns the status at instant, given the current balance.
-func (e Entitlement) StatusAt(instant time.Time) EntitlementStatus {
+// GetStatusAt returns the status at instant, given the current balance.
+func (e Entitlement) GetStatusAt(instant time.Time) EntitlementStatus {
 	hasBalance := e.Type == TypePack || e.Type == TypeVoucher
 	switch {
 	case e.IsRevoked:

@@ -62,12 +62,12 @@ func sendExpiryReminder(tx *gorm.DB, entitlementID uuid.UUID, now time.Time) err
 	if entitlement.Type == TypeVoucher {
 		remainder = issuer.FormatMoney(entitlement.Balance)
 	}
-	return notification.Send(tx, now, notification.Message{
+	return notification.Send(tx, notification.Message{
 		UserID:        *entitlement.UserID,
 		BusinessID:    issuer.ID,
 		Type:          notification.TypeReminder,
 		Title:         entitlement.Name + " expires soon",
 		Body:          fmt.Sprintf("You have %s left to use before %s.", remainder, issuer.FormatTime(*entitlement.ValidTo)),
 		EntitlementID: &entitlement.ID,
-	})
+	}, now)
 }

@@ -30,7 +30,7 @@ type IssueParams struct {
 
 // Issue creates an entitlement.
 func Issue(tx *gorm.DB, businessID uuid.UUID, params IssueParams, now time.Time) (Entitlement, error) {
-	if err := params.validate(); err != nil {
+	if err := params.validateFields(); err != nil {
 		return Entitlement{}, err
 	}
 	entitlement := Entitlement{
@@ -72,7 +72,7 @@ func Revoke(tx *gorm.DB, owner business.Business, entitlementID uuid.UUID) (Enti
 	if err != nil {
 		return Entitlement{}, err
 	}
-	if err := owner.CheckOwnership(entitlement.BusinessID); err != nil {
+	if err := owner.RequireOwnership(entitlement.BusinessID); err != nil {
 		return Entitlement{}, err
 	}
 	publishEntitlementChange(tx, entitlement)
@@ -80,7 +80,7 @@ func Revoke(tx *gorm.DB, owner business.Business, entitlementID uuid.UUID) (Enti
 	return entitlement, err
 }
 
-func (p IssueParams) validate() error {
+func (p IssueParams) validateFields() error {
 	switch {
 	case p.UserID == nil && p.Type != TypeVoucher:
 		return apperror.NewInvalidField("customerId", "is required for a %s", p.Type)
@@ -117,7 +117,7 @@ func generateVoucherCode() string {
 }
 
 func publishEntitlementChange(tx *gorm.DB, entitlement Entitlement) {
-	if holderID := entitlement.HolderID(); holderID != nil {
+	if holderID := entitlement.GetHolderID(); holderID != nil {
 		PublishChange(tx, Key{UserID: *holderID, BusinessID: entitlement.BusinessID})
 	}
 }

@@ -41,17 +41,17 @@ type TermsInput struct {
 // ParseTerms returns an InvalidRequest error that names each missing or inapplicable field.
 func ParseTerms(input TermsInput) (Terms, error) {
 	problems := map[string]string{}
-	checkPresence := func(field string, isPresent, isRequired bool) {
+	validatePresence := func(field string, isPresent, isRequired bool) {
 		if isRequired && !isPresent {
 			problems[field] = "is required for a " + string(input.Type)
 		} else if isPresent && !isRequired {
 			problems[field] = "does not apply to a " + string(input.Type)
 		}
 	}
-	checkPresence("creditsTotal", input.CreditsTotal != nil, input.Type == TypePack)
-	checkPresence("valueLeft", input.ValueLeft != nil, input.Type == TypeVoucher)
+	validatePresence("creditsTotal", input.CreditsTotal != nil, input.Type == TypePack)
+	validatePresence("valueLeft", input.ValueLeft != nil, input.Type == TypeVoucher)
 	if input.Type != TypeVoucher {
-		checkPresence("coversCompanions", input.CoversCompanions != nil, true)
+		validatePresence("coversCompanions", input.CoversCompanions != nil, true)
 	}
 	if len(problems) > 0 {
 		return Terms{}, apperror.NewInvalidFields(problems)

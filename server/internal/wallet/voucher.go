@@ -35,24 +35,24 @@ func NewVoucherError(problem VoucherProblem) error {
 	return apperror.New(apperror.InvalidVoucher, "the voucher cannot be used: %s", problem).WithDetail("reason", problem)
 }
 
-// CheckVoucher returns an InvalidVoucher error unless the user can spend the voucher now.
-func CheckVoucher(voucher Entitlement, userID uuid.UUID, now time.Time) error {
+// RequireUsableVoucher returns an InvalidVoucher error unless the user can spend the voucher now.
+func RequireUsableVoucher(voucher Entitlement, userID uuid.UUID, now time.Time) error {
 	if voucher.UserID != nil && *voucher.UserID != userID {
 		return NewVoucherError(VoucherOwnedByOtherUser)
 	}
-	if problem, exists := voucherProblemsByStatus[voucher.StatusAt(now)]; exists {
+	if problem, exists := voucherProblemsByStatus[voucher.GetStatusAt(now)]; exists {
 		return NewVoucherError(problem)
 	}
 	return nil
 }
 
-// ClaimVoucher locks the voucher, checks it with CheckVoucher, and makes the user its owner.
+// ClaimVoucher locks the voucher, checks it with RequireUsableVoucher, and makes the user its owner.
 func ClaimVoucher(tx *gorm.DB, voucherID, userID uuid.UUID, now time.Time) (Entitlement, error) {
 	voucher, err := GetEntitlement(tx.Clauses(database.RowLock), voucherID)
 	if err != nil {
 		return Entitlement{}, err
 	}
-	if err := CheckVoucher(voucher, userID, now); err != nil {
+	if err := RequireUsableVoucher(voucher, userID, now); err != nil {
 		return Entitlement{}, err
 	}
 	if voucher.UserID != nil {

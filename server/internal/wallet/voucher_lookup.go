@@ -35,7 +35,7 @@ func LookUpVoucher(ctx context.Context, db *database.DB, scope business.Scope, c
 		if err != nil || voucher.IsHeldBy(scope.UserID) {
 			return err
 		}
-		if err := checkFailureLimit(tx, scope.UserID, now); err != nil {
+		if err := requireBelowFailureLimit(tx, scope.UserID, now); err != nil {
 			return err
 		}
 		if voucher.ID != uuid.Nil {
@@ -52,8 +52,8 @@ func LookUpVoucher(ctx context.Context, db *database.DB, scope business.Scope, c
 	return voucher, nil
 }
 
-// checkFailureLimit locks the user, so that concurrent guesses are counted one after another.
-func checkFailureLimit(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
+// requireBelowFailureLimit locks the user, so that concurrent guesses are counted one after another.
+func requireBelowFailureLimit(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
 	if err := auth.LockUser(tx, userID); err != nil {
 		return err
 	}

@@ -34,7 +34,7 @@ type Balances struct {
 	LastEntryAt   *time.Time
 }
 
-// TableName implements GORM's Tabler.
+// TableName implements schema.Tabler.
 func (Balances) TableName() string {
 	return "wallets"
 }
@@ -80,7 +80,7 @@ func ListByUser(db *gorm.DB, userID uuid.UUID) (map[uuid.UUID]Wallet, error) {
 // GetBalances returns the scope's credit and points, which are 0 in a wallet that was never used.
 func GetBalances(db *gorm.DB, scope business.Scope) (Balances, error) {
 	balances := Balances{Key: NewKey(scope)}
-	err := scope.Filter().Apply(db).Find(&balances).Error
+	err := scope.ToFilter().Apply(db).Find(&balances).Error
 	return balances, err
 }
 

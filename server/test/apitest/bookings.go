@@ -9,8 +9,8 @@ import (
 	"passfold/server/api"
 )
 
-// RequestHold is CreateHold for a request that the server may refuse.
-func (c *Customer) RequestHold(sessionID uuid.UUID, companions ...api.Companion) *Response {
+// TryCreateHold is CreateHold for a request that the server may refuse.
+func (c *Customer) TryCreateHold(sessionID uuid.UUID, companions ...api.Companion) *Response {
 	c.T.Helper()
 	body := api.CreateBookingRequest{SessionID: sessionID}
 	if len(companions) > 0 {
@@ -22,7 +22,7 @@ func (c *Customer) RequestHold(sessionID uuid.UUID, companions ...api.Companion)
 // CreateHold returns a new booking with status pending_payment.
 func (c *Customer) CreateHold(sessionID uuid.UUID, companions ...api.Companion) api.Booking {
 	c.T.Helper()
-	return Decode[api.Booking](c.RequestHold(sessionID, companions...), http.StatusCreated)
+	return Decode[api.Booking](c.TryCreateHold(sessionID, companions...), http.StatusCreated)
 }
 
 // BookSession creates a hold, pays it as PayOrder does, and returns the confirmed booking.
@@ -45,8 +45,8 @@ func (c *Customer) GetBooking(bookingID uuid.UUID) api.Booking {
 	return Get[api.Booking](c, "/bookings/"+bookingID.String())
 }
 
-// RequestCancellation is CancelBooking for a request that the server may refuse.
-func (c *Customer) RequestCancellation(bookingID uuid.UUID, isRefundExpected bool) *Response {
+// TryCancelBooking is CancelBooking for a request that the server may refuse.
+func (c *Customer) TryCancelBooking(bookingID uuid.UUID, isRefundExpected bool) *Response {
 	c.T.Helper()
 	return c.Post("/bookings/"+bookingID.String()+"/cancel", JSON{"isRefundExpected": isRefundExpected})
 }
@@ -54,7 +54,7 @@ func (c *Customer) RequestCancellation(bookingID uuid.UUID, isRefundExpected boo
 // CancelBooking cancels the customer's booking on either side of the cutoff.
 func (c *Customer) CancelBooking(bookingID uuid.UUID) api.Booking {
 	c.T.Helper()
-	return Decode[api.Booking](c.RequestCancellation(bookingID, false), http.StatusOK)
+	return Decode[api.Booking](c.TryCancelBooking(bookingID, false), http.StatusOK)
 }
 
 // LeaveBooking takes the customer out of another user's party.
@@ -84,8 +84,8 @@ func (c *Client) AcceptPaymentLink(companion api.Participant) api.Booking {
 	return Decode[api.Booking](c.Post(GetPaymentLinkPath(companion)+"/accept", nil), http.StatusOK)
 }
 
-// RequestWaitlistEntry is JoinWaitlist for a request that the server may refuse.
-func (c *Customer) RequestWaitlistEntry(sessionID uuid.UUID, partySize int) *Response {
+// TryJoinWaitlist is JoinWaitlist for a request that the server may refuse.
+func (c *Customer) TryJoinWaitlist(sessionID uuid.UUID, partySize int) *Response {
 	c.T.Helper()
 	return c.Post("/waitlist", JSON{"sessionId": sessionID, "partySize": partySize})
 }
@@ -93,7 +93,7 @@ func (c *Customer) RequestWaitlistEntry(sessionID uuid.UUID, partySize int) *Res
 // JoinWaitlist returns a new entry with status waiting.
 func (c *Customer) JoinWaitlist(sessionID uuid.UUID, partySize int) api.WaitlistEntry {
 	c.T.Helper()
-	return Decode[api.WaitlistEntry](c.RequestWaitlistEntry(sessionID, partySize), http.StatusCreated)
+	return Decode[api.WaitlistEntry](c.TryJoinWaitlist(sessionID, partySize), http.StatusCreated)
 }
 
 // GetWaitlistEntry returns one of the customer's entries.

@@ -33,8 +33,8 @@ func (b *Business) ReviseWaiver(previous api.Waiver, overrides ...JSON) api.Waiv
 	return Decode[api.Waiver](b.Put("/staff/waivers/"+previous.ID.String(), NewWaiverBody(overrides...)), http.StatusOK)
 }
 
-// RequestSignature is SignWaiver for a request that the server may refuse.
-func (c *Client) RequestSignature(waiver api.Waiver, overrides ...JSON) *Response {
+// TrySignWaiver is SignWaiver for a request that the server may refuse.
+func (c *Client) TrySignWaiver(waiver api.Waiver, overrides ...JSON) *Response {
 	c.T.Helper()
 	body := MergeJSON(JSON{"version": waiver.Version, "answers": JSON{}, "signaturePng": c.NewPNG(60, 24)}, overrides...)
 	return c.Post("/waivers/"+waiver.ID.String()+"/sign", body)
@@ -43,7 +43,7 @@ func (c *Client) RequestSignature(waiver api.Waiver, overrides ...JSON) *Respons
 // SignWaiver signs the given version of a waiver with no answers, after applying overrides.
 func (c *Client) SignWaiver(waiver api.Waiver, overrides ...JSON) api.WaiverSignature {
 	c.T.Helper()
-	return Decode[api.WaiverSignature](c.RequestSignature(waiver, overrides...), http.StatusCreated)
+	return Decode[api.WaiverSignature](c.TrySignWaiver(waiver, overrides...), http.StatusCreated)
 }
 
 // NewPNG returns an encoded image of the given size.

@@ -78,11 +78,11 @@ func (b *Business) CreateProduct(overrides ...JSON) api.Product {
 // CreateChargeRequest asks the customer for 20.00 of account credit within 24 hours.
 func (b *Business) CreateChargeRequest(customer *Customer, overrides ...JSON) api.ChargeRequest {
 	b.T.Helper()
-	return Decode[api.ChargeRequest](b.SendChargeRequest(customer, overrides...), http.StatusCreated)
+	return Decode[api.ChargeRequest](b.TryCreateChargeRequest(customer, overrides...), http.StatusCreated)
 }
 
-// SendChargeRequest is CreateChargeRequest for a request that may fail.
-func (b *Business) SendChargeRequest(customer *Customer, overrides ...JSON) *Response {
+// TryCreateChargeRequest is CreateChargeRequest for a request that the server may refuse.
+func (b *Business) TryCreateChargeRequest(customer *Customer, overrides ...JSON) *Response {
 	b.T.Helper()
 	return b.Post("/staff/charge-requests", MergeJSON(JSON{
 		"customerId": customer.CustomerID, "amount": GBP(2000), "reason": "Grip socks and towel",

@@ -34,7 +34,7 @@ func TestConnectionDroppedDuringHoldReturns503AndHoldsNothing(t *testing.T) {
 	// The session's row lock keeps the request inside its transaction until its connection is dropped.
 	require.NoError(t, d.Server.App.DB.Transact(t.Context(), func(tx *gorm.DB) error {
 		require.NoError(t, tx.Exec("SELECT FROM sessions FOR UPDATE").Error)
-		go func() { responses <- customer.RequestHold(session.ID) }()
+		go func() { responses <- customer.TryCreateHold(session.ID) }()
 		deployment.WaitUntil(t, "the request is interrupted", func() bool {
 			return d.dropDatabaseConnections("wait_event_type = 'Lock'") > 0
 		})

@@ -32,7 +32,7 @@ func TestCancelBookingJustBeforeCutoffRefundsTheCard(t *testing.T) {
 	booking := customer.BookSession(studio.CreateSession().ID)
 	studio.Server.AdvanceClockTo(booking.CancelCutoffAt.Add(-time.Second))
 
-	customer.RequestCancellation(booking.ID, true).RequireStatus(http.StatusOK)
+	customer.TryCancelBooking(booking.ID, true).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, 1500, getCardRefund(studio, *booking.OrderID))
 }
@@ -66,7 +66,7 @@ func TestCancelBookingKeepsTheBookingWhenTheExpectedRefundIsNoLongerDue(t *testi
 	booking := customer.BookSession(studio.CreateSession().ID)
 	studio.Server.AdvanceClockTo(booking.CancelCutoffAt)
 
-	customer.RequestCancellation(booking.ID, true).RequireError(http.StatusConflict, "refund_changed")
+	customer.TryCancelBooking(booking.ID, true).RequireError(http.StatusConflict, "refund_changed")
 
 	assert.Equal(t, api.BookingStatusConfirmed, customer.GetBooking(booking.ID).Status)
 }
@@ -78,14 +78,14 @@ func TestCancelBookingIsRefusedAtTheStart(t *testing.T) {
 	booking := customer.BookSession(studio.CreateSession().ID)
 	studio.Server.AdvanceClockTo(booking.Session.StartsAt)
 
-	customer.RequestCancellation(booking.ID, false).RequireError(http.StatusConflict, "invalid_state")
+	customer.TryCancelBooking(booking.ID, false).RequireError(http.StatusConflict, "invalid_state")
 }
 
 func TestCancelBookingIsRefusedAfterCheckin(t *testing.T) {
 	t.Parallel()
 	customer, booking := createCheckedInBooking(startStudio(t))
 
-	customer.RequestCancellation(booking.ID, false).RequireError(http.StatusConflict, "invalid_state")
+	customer.TryCancelBooking(booking.ID, false).RequireError(http.StatusConflict, "invalid_state")
 }
 
 func TestCancelBookingIsRefusedForAHold(t *testing.T) {
@@ -94,14 +94,14 @@ func TestCancelBookingIsRefusedForAHold(t *testing.T) {
 	customer := studio.CreateCustomer()
 	hold := customer.CreateHold(studio.CreateSession().ID)
 
-	customer.RequestCancellation(hold.ID, false).RequireError(http.StatusConflict, "invalid_state")
+	customer.TryCancelBooking(hold.ID, false).RequireError(http.StatusConflict, "invalid_state")
 }
 
 func TestCompanionCannotCancelTheBooking(t *testing.T) {
 	t.Parallel()
 	party := bookParty(startStudio(t))
 
-	party.companion.RequestCancellation(party.booking.ID, false).RequireError(http.StatusForbidden, "forbidden")
+	party.companion.TryCancelBooking(party.booking.ID, false).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestCancelBookingRefundsEachPayerToWhatTheyPaidWith(t *testing.T) {
@@ -117,7 +117,7 @@ func TestCancelBookingRefundsEachPayerToWhatTheyPaidWith(t *testing.T) {
 	assert.Equal(t, 5, getCreditsLeft(party.companion, pack))
 }
 
-func TestCancellationNoticeTellsACompanionOnlyTheirOwnRefund(t *testing.T) {
+func TestCancellationNoticeShowsACompanionOnlyTheirOwnRefund(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	party := bookParty(studio)
@@ -131,7 +131,7 @@ func TestCancellationNoticeTellsACompanionOnlyTheirOwnRefund(t *testing.T) {
 	assert.Equal(t, expected, getOnlyNotice(party.companion, "change").Body)
 }
 
-func TestPreviewListsWhatComesBack(t *testing.T) {
+func TestPreviewListsTheRefunds(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	customer := studio.CreateCustomer()

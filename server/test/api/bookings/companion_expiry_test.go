@@ -35,7 +35,7 @@ func TestUnpaidCompanionsCapacityIsFreedAtTheDeadline(t *testing.T) {
 	assert.Equal(t, 2, studio.GetSession(session.ID).BookedCount)
 }
 
-func TestBookingStandsWhenACompanionExpires(t *testing.T) {
+func TestBookingStaysConfirmedWhenACompanionExpires(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	party := bookParty(studio)
@@ -70,7 +70,7 @@ func TestPaidCompanionDoesNotExpire(t *testing.T) {
 	assert.Equal(t, 2, studio.GetSession(party.booking.SessionID).BookedCount)
 }
 
-func TestCompanionExpiryTellsTheBookerAndTheCompanion(t *testing.T) {
+func TestCompanionExpiryNotifiesTheBookerAndTheCompanion(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	party := bookParty(studio)
@@ -110,7 +110,7 @@ func TestExpiredPaymentLinkCannotBeAcceptedWhileTheWorkerIsStopped(t *testing.T)
 
 	studio.Server.Clock.Advance(24 * time.Hour)
 
-	party.requestAcceptance().RequireError(http.StatusConflict, "hold_expired")
+	party.tryAcceptPaymentLink().RequireError(http.StatusConflict, "hold_expired")
 }
 
 func TestExpiredCompanionCannotPayWhileTheWorkerIsStopped(t *testing.T) {

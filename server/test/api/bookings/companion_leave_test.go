@@ -86,7 +86,7 @@ func TestGuestWhoLeavesTwiceRefundsTheirLineToTheBookerOnce(t *testing.T) {
 	assert.Equal(t, 1500, getCardRefund(studio, *booking.OrderID))
 }
 
-func TestBookerIsToldWhoLeftAndWhatCameBack(t *testing.T) {
+func TestBookerIsNotifiedOfTheDepartureAndTheRefund(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	booker, guest := studio.CreateCustomer(), studio.CreateCustomer()

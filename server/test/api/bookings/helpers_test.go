@@ -76,7 +76,7 @@ func (p party) payAsCompanion() api.Order {
 	return p.companion.PayOrder(*p.companion.AcceptPaymentLink(p.invitation).OrderID)
 }
 
-func (p party) requestAcceptance() *apitest.Response {
+func (p party) tryAcceptPaymentLink() *apitest.Response {
 	p.companion.T.Helper()
 	return p.companion.Post(apitest.GetPaymentLinkPath(p.invitation)+"/accept", nil)
 }

@@ -47,7 +47,7 @@ func TestHoldIsRefusedWhenThePartyExceedsRemainingCapacity(t *testing.T) {
 	session := studio.CreateSession(JSON{"capacity": 2})
 	studio.CreateCustomer().CreateHold(session.ID)
 
-	response := studio.CreateCustomer().RequestHold(session.ID, guestWithoutEmail)
+	response := studio.CreateCustomer().TryCreateHold(session.ID, guestWithoutEmail)
 
 	assert.Equal(t, JSON{"remainingCapacity": 1.0}, response.RequireError(http.StatusConflict, "session_full"))
 }
@@ -58,7 +58,7 @@ func TestBookingClosesAtTheStart(t *testing.T) {
 	session := studio.CreateSession()
 	studio.Server.AdvanceClockTo(session.StartsAt)
 
-	studio.CreateCustomer().RequestHold(session.ID).RequireError(http.StatusConflict, "session_closed")
+	studio.CreateCustomer().TryCreateHold(session.ID).RequireError(http.StatusConflict, "session_closed")
 }
 
 func TestHoldIsRefusedForACancelledSession(t *testing.T) {
@@ -66,7 +66,7 @@ func TestHoldIsRefusedForACancelledSession(t *testing.T) {
 	studio := startStudio(t)
 	session := studio.CancelSession(studio.CreateSession().ID)
 
-	studio.CreateCustomer().RequestHold(session.ID).RequireError(http.StatusConflict, "session_closed")
+	studio.CreateCustomer().TryCreateHold(session.ID).RequireError(http.StatusConflict, "session_closed")
 }
 
 func TestRepeatedHoldNamesTheFirstAlthoughItFilledTheSession(t *testing.T) {
@@ -75,7 +75,7 @@ func TestRepeatedHoldNamesTheFirstAlthoughItFilledTheSession(t *testing.T) {
 	session, customer := studio.CreateSession(JSON{"capacity": 1}), studio.CreateCustomer()
 	hold := customer.CreateHold(session.ID)
 
-	details := customer.RequestHold(session.ID).RequireError(http.StatusConflict, "already_booked")
+	details := customer.TryCreateHold(session.ID).RequireError(http.StatusConflict, "already_booked")
 
 	assert.Equal(t, JSON{"bookingId": hold.ID.String()}, details)
 }
@@ -86,10 +86,10 @@ func TestCancelledBookingDoesNotCountAsAlreadyBooked(t *testing.T) {
 	session, customer := studio.CreateSession(), studio.CreateCustomer()
 	customer.CancelBooking(customer.BookSession(session.ID).ID)
 
-	customer.RequestHold(session.ID).RequireStatus(http.StatusCreated)
+	customer.TryCreateHold(session.ID).RequireStatus(http.StatusCreated)
 }
 
-func TestHoldStandsUntilItsDeadline(t *testing.T) {
+func TestHoldStaysPendingUntilItsDeadline(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	customer := studio.CreateCustomer()
@@ -158,7 +158,7 @@ func TestExpiredHoldFreesItsCapacityWhileTheWorkerIsStopped(t *testing.T) {
 
 	studio.Server.Clock.Advance(10 * time.Minute)
 
-	studio.CreateCustomer().RequestHold(session.ID).RequireStatus(http.StatusCreated)
+	studio.CreateCustomer().TryCreateHold(session.ID).RequireStatus(http.StatusCreated)
 }
 
 func TestOwnExpiredHoldDoesNotCountAsAlreadyBookedWhileTheWorkerIsStopped(t *testing.T) {
@@ -169,7 +169,7 @@ func TestOwnExpiredHoldDoesNotCountAsAlreadyBookedWhileTheWorkerIsStopped(t *tes
 
 	studio.Server.Clock.Advance(10 * time.Minute)
 
-	customer.RequestHold(session.ID).RequireStatus(http.StatusCreated)
+	customer.TryCreateHold(session.ID).RequireStatus(http.StatusCreated)
 }
 
 func TestReleaseFreesTheCapacity(t *testing.T) {

@@ -50,7 +50,7 @@ func TestInvalidPartyNamesItsReasonAndCompanion(t *testing.T) {
 			studio := startStudio(t)
 			booker := studio.CreateNamedCustomer("Alex Morgan", "alex@example.com")
 
-			response := booker.RequestHold(studio.CreateSession().ID, testCase.companions...)
+			response := booker.TryCreateHold(studio.CreateSession().ID, testCase.companions...)
 
 			assert.Equal(t, testCase.expected, response.RequireError(http.StatusUnprocessableEntity, "invalid_party"))
 		})
@@ -62,7 +62,7 @@ func TestPaysOwnIsAllowedEightyMinutesBeforeTheStart(t *testing.T) {
 	studio := startStudio(t)
 	session := studio.CreateSession(newStartsAtField(80 * time.Minute))
 
-	response := studio.CreateCustomer().RequestHold(session.ID, studio.CreateCustomer().ToSelfPayingCompanion())
+	response := studio.CreateCustomer().TryCreateHold(session.ID, studio.CreateCustomer().ToSelfPayingCompanion())
 
 	response.RequireStatus(http.StatusCreated)
 }
@@ -72,7 +72,7 @@ func TestPaysOwnIsRefusedLessThanEightyMinutesBeforeTheStart(t *testing.T) {
 	studio := startStudio(t)
 	session := studio.CreateSession(newStartsAtField(80*time.Minute - time.Second))
 
-	response := studio.CreateCustomer().RequestHold(session.ID, studio.CreateCustomer().ToSelfPayingCompanion())
+	response := studio.CreateCustomer().TryCreateHold(session.ID, studio.CreateCustomer().ToSelfPayingCompanion())
 
 	assert.Equal(t, "pays_own_too_late", response.RequireError(http.StatusUnprocessableEntity, "invalid_party")["reason"])
 }
@@ -109,7 +109,7 @@ func TestCompanionWhoSignsUpLaterSeesTheBooking(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{booking.ID}, listIDs(guest.Client, "/bookings"))
 }
 
-func TestGuestIsToldOfTheBooking(t *testing.T) {
+func TestGuestIsNotifiedOfTheBooking(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	guest := studio.CreateCustomer()
@@ -168,7 +168,7 @@ func TestGuestOfAnotherPartyCanStillBookTheSession(t *testing.T) {
 	session, guest := studio.CreateSession(), studio.CreateCustomer()
 	studio.CreateCustomer().BookSession(session.ID, guest.ToGuest())
 
-	guest.RequestHold(session.ID).RequireStatus(http.StatusCreated)
+	guest.TryCreateHold(session.ID).RequireStatus(http.StatusCreated)
 }
 
 func TestRecentCompanionsAreDistinctAndMostRecentFirst(t *testing.T) {

@@ -161,7 +161,7 @@ func TestBookerSeesThatACompanionHasPaid(t *testing.T) {
 	assert.Nil(t, companion.PaymentURL)
 }
 
-func TestBookerIsToldThatACompanionHasPaid(t *testing.T) {
+func TestBookerIsNotifiedThatACompanionHasPaid(t *testing.T) {
 	t.Parallel()
 	party := bookParty(startStudio(t))
 
@@ -175,7 +175,7 @@ func TestAcceptedPaymentLinkCountsAsAlreadyBooked(t *testing.T) {
 	party := bookParty(startStudio(t))
 	party.companion.AcceptPaymentLink(party.invitation)
 
-	details := party.companion.RequestHold(party.booking.SessionID).RequireError(http.StatusConflict, "already_booked")
+	details := party.companion.TryCreateHold(party.booking.SessionID).RequireError(http.StatusConflict, "already_booked")
 
 	assert.Equal(t, JSON{"bookingId": party.booking.ID.String()}, details)
 }
@@ -185,7 +185,7 @@ func TestUserWithTheirOwnBookingCannotAcceptAPaymentLink(t *testing.T) {
 	party := bookParty(startStudio(t))
 	party.companion.BookSession(party.booking.SessionID)
 
-	party.requestAcceptance().RequireError(http.StatusConflict, "already_booked")
+	party.tryAcceptPaymentLink().RequireError(http.StatusConflict, "already_booked")
 }
 
 func TestAcceptingAPaymentLinkEndsTheUsersWaitlistEntry(t *testing.T) {
@@ -204,5 +204,5 @@ func TestPaymentLinkOfACancelledBookingCannotBeAccepted(t *testing.T) {
 
 	party.booker.CancelBooking(party.booking.ID)
 
-	party.requestAcceptance().RequireError(http.StatusConflict, "booking_cancelled")
+	party.tryAcceptPaymentLink().RequireError(http.StatusConflict, "booking_cancelled")
 }

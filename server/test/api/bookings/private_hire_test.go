@@ -20,7 +20,7 @@ func TestPrivateHireIsTakenWholeByAPartyOfOne(t *testing.T) {
 
 	studio.CreateCustomer().CreateHold(court.ID)
 
-	studio.CreateCustomer().RequestHold(court.ID).RequireError(http.StatusConflict, "session_full")
+	studio.CreateCustomer().TryCreateHold(court.ID).RequireError(http.StatusConflict, "session_full")
 }
 
 func TestPrivateHireRefusesAPartyLargerThanItsCapacity(t *testing.T) {
@@ -28,7 +28,7 @@ func TestPrivateHireRefusesAPartyLargerThanItsCapacity(t *testing.T) {
 	studio := startStudio(t)
 	court := studio.CreateSession(privateCourt, JSON{"capacity": 1})
 
-	response := studio.CreateCustomer().RequestHold(court.ID, guestWithoutEmail)
+	response := studio.CreateCustomer().TryCreateHold(court.ID, guestWithoutEmail)
 
 	response.RequireError(http.StatusUnprocessableEntity, "invalid_party")
 }
@@ -54,7 +54,7 @@ func TestPrivateHirePaymentLinkAsksForOneShare(t *testing.T) {
 	assert.Equal(t, apitest.GBP(2000), getPaymentLink(party.companion.Client, party.invitation).Price)
 }
 
-func TestPrivateHireCompanionStaysAsAGuestWhenTheirLinkRunsOut(t *testing.T) {
+func TestPrivateHireCompanionStaysAsAGuestWhenTheirLinkExpires(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	party := bookParty(studio, privateCourt)
@@ -66,7 +66,7 @@ func TestPrivateHireCompanionStaysAsAGuestWhenTheirLinkRunsOut(t *testing.T) {
 	assert.False(t, companion.PaysOwn)
 }
 
-func TestPrivateHireCompanionsOrderFailsWhenTheirLinkRunsOut(t *testing.T) {
+func TestPrivateHireCompanionsOrderFailsWhenTheirLinkExpires(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	party := bookParty(studio, privateCourt)

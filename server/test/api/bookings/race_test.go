@@ -22,7 +22,7 @@ func requestHoldsConcurrently(studio *apitest.Business, sessionID uuid.UUID, cus
 		customers[index].Client = customers[index].WithInstance(instances[index%len(instances)])
 	}
 	return apitest.SendConcurrently(customerCount, func(index int) *apitest.Response {
-		return customers[index].RequestHold(sessionID)
+		return customers[index].TryCreateHold(sessionID)
 	})
 }
 
@@ -61,7 +61,7 @@ func TestConcurrentDuplicateHoldsCreateOneBooking(t *testing.T) {
 	studio := startStudio(t)
 	session, customer := studio.CreateSession(), studio.CreateCustomer()
 
-	responses := apitest.SendConcurrently(4, func(int) *apitest.Response { return customer.RequestHold(session.ID) })
+	responses := apitest.SendConcurrently(4, func(int) *apitest.Response { return customer.TryCreateHold(session.ID) })
 
 	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 3}, apitest.CountStatuses(responses))
 }
@@ -70,7 +70,7 @@ func TestConcurrentDuplicateClaimsReturnOneHold(t *testing.T) {
 	t.Parallel()
 	offered := createOffer(startStudio(t), 1)
 
-	responses := apitest.SendConcurrently(2, func(int) *apitest.Response { return offered.requestClaim(nil) })
+	responses := apitest.SendConcurrently(2, func(int) *apitest.Response { return offered.tryClaimOffer(nil) })
 
 	expected := apitest.Decode[api.Booking](responses[0], http.StatusCreated)
 	assert.Equal(t, expected, apitest.Decode[api.Booking](responses[1], http.StatusCreated))
@@ -85,8 +85,8 @@ func TestRepeatedCancellationTakesEffectOnce(t *testing.T) {
 	studio.CreateCustomer().BookSession(session.ID)
 	first, second := enqueueCustomer(studio, session.ID, 1), enqueueCustomer(studio, session.ID, 1)
 
-	responses := apitest.SendConcurrently(2, func(int) *apitest.Response { return customer.RequestCancellation(booking.ID, true) })
-	responses = append(responses, customer.RequestCancellation(booking.ID, true))
+	responses := apitest.SendConcurrently(2, func(int) *apitest.Response { return customer.TryCancelBooking(booking.ID, true) })
+	responses = append(responses, customer.TryCancelBooking(booking.ID, true))
 
 	assert.Equal(t, map[int]int{http.StatusOK: 3}, apitest.CountStatuses(responses))
 	assert.Equal(t, 5, getCreditsLeft(customer, pack))
@@ -106,7 +106,7 @@ func TestConcurrentReschedulesInOppositeDirectionsDoNotDeadlock(t *testing.T) {
 	}
 
 	responses := apitest.SendConcurrently(customerCount, func(index int) *apitest.Response {
-		return requestReschedule(customers[index], bookingIDs[index], sessionIDs[(index+1)%2])
+		return tryRescheduleBooking(customers[index], bookingIDs[index], sessionIDs[(index+1)%2])
 	})
 
 	assert.Equal(t, map[int]int{http.StatusOK: customerCount}, apitest.CountStatuses(responses))
@@ -122,7 +122,7 @@ func TestUsersWhoAddEachOtherAsCompanionsAtOnceDoNotDeadlock(t *testing.T) {
 	}
 
 	responses := apitest.SendConcurrently(requestCount, func(index int) *apitest.Response {
-		return friends[index%2].RequestHold(sessionIDs[index], friends[(index+1)%2].ToGuest())
+		return friends[index%2].TryCreateHold(sessionIDs[index], friends[(index+1)%2].ToGuest())
 	})
 
 	assert.Equal(t, map[int]int{http.StatusCreated: requestCount}, apitest.CountStatuses(responses))

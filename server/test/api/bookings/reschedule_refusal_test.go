@@ -15,7 +15,7 @@ func TestRescheduleToAFullSessionKeepsTheBooking(t *testing.T) {
 	studio := startStudio(t)
 	party, target := bookParty(studio), studio.CreateSession(thursdayStart, JSON{"capacity": 1})
 
-	requestReschedule(party.booker, party.booking.ID, target.ID).RequireError(http.StatusConflict, "session_full")
+	tryRescheduleBooking(party.booker, party.booking.ID, target.ID).RequireError(http.StatusConflict, "session_full")
 
 	assert.Equal(t, party.booking, party.booker.GetBooking(party.booking.ID))
 }
@@ -25,7 +25,7 @@ func TestRescheduleIsRefusedAtTheCutoff(t *testing.T) {
 	studio := startStudio(t)
 	source := createFullSession(studio, 1, newStartsAtField(24*time.Hour))
 
-	response := requestReschedule(source.booker, source.bookingID, studio.CreateSession().ID)
+	response := tryRescheduleBooking(source.booker, source.bookingID, studio.CreateSession().ID)
 
 	assert.Equal(t, JSON{"reason": "cutoff_passed"}, response.RequireError(http.StatusConflict, "invalid_state"))
 }
@@ -42,7 +42,7 @@ func TestRescheduleIsRefusedForASessionThatDiffers(t *testing.T) {
 			studio := startStudio(t)
 			source, target := createFullSession(studio, 1), studio.CreateSession(JSON{field: value})
 
-			response := requestReschedule(source.booker, source.bookingID, target.ID)
+			response := tryRescheduleBooking(source.booker, source.bookingID, target.ID)
 
 			assert.Equal(t, JSON{"reason": "session_mismatch"}, response.RequireError(http.StatusConflict, "invalid_state"))
 		})
@@ -54,7 +54,7 @@ func TestRescheduleIsRefusedForAStartedSession(t *testing.T) {
 	studio := startStudio(t)
 	source, target := createFullSession(studio, 1), studio.CreateSession(newStartsAtField(0))
 
-	requestReschedule(source.booker, source.bookingID, target.ID).RequireError(http.StatusConflict, "session_closed")
+	tryRescheduleBooking(source.booker, source.bookingID, target.ID).RequireError(http.StatusConflict, "session_closed")
 }
 
 func TestRescheduleIsRefusedForAnotherBusinessesSession(t *testing.T) {
@@ -62,7 +62,7 @@ func TestRescheduleIsRefusedForAnotherBusinessesSession(t *testing.T) {
 	studio := startStudio(t)
 	source, target := createFullSession(studio, 1), studio.Server.CreateBusiness().CreateSession()
 
-	requestReschedule(source.booker, source.bookingID, target.ID).RequireError(http.StatusForbidden, "forbidden")
+	tryRescheduleBooking(source.booker, source.bookingID, target.ID).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestRescheduleIsRefusedWhenThePartyExceedsTheNewMaxPartySize(t *testing.T) {
@@ -70,7 +70,7 @@ func TestRescheduleIsRefusedWhenThePartyExceedsTheNewMaxPartySize(t *testing.T) 
 	studio := startStudio(t)
 	source, target := createFullSession(studio, 2), studio.CreateSession(JSON{"maxPartySize": 1})
 
-	requestReschedule(source.booker, source.bookingID, target.ID).RequireError(http.StatusUnprocessableEntity, "invalid_party")
+	tryRescheduleBooking(source.booker, source.bookingID, target.ID).RequireError(http.StatusUnprocessableEntity, "invalid_party")
 }
 
 func TestRescheduleNamesTheCallersPackThatIsNotValidThen(t *testing.T) {
@@ -80,7 +80,7 @@ func TestRescheduleNamesTheCallersPackThatIsNotValidThen(t *testing.T) {
 	studio.IssuePack(customer, 5, JSON{"validTo": target.StartsAt})
 	booking := customer.BookSession(studio.CreateSession().ID)
 
-	details := requestReschedule(customer, booking.ID, target.ID).RequireError(http.StatusConflict, "invalid_state")
+	details := tryRescheduleBooking(customer, booking.ID, target.ID).RequireError(http.StatusConflict, "invalid_state")
 
 	assert.Equal(t, JSON{"reason": "entitlement_not_valid", "entitlementName": "10-class pack"}, details)
 }
@@ -92,7 +92,7 @@ func TestRescheduleDoesNotNameACompanionsPassThatIsNotValidThen(t *testing.T) {
 	studio.IssuePass(party.companion, JSON{"validTo": target.StartsAt})
 	party.payAsCompanion()
 
-	details := requestReschedule(party.booker, party.booking.ID, target.ID).RequireError(http.StatusConflict, "invalid_state")
+	details := tryRescheduleBooking(party.booker, party.booking.ID, target.ID).RequireError(http.StatusConflict, "invalid_state")
 
 	assert.Equal(t, JSON{"reason": "entitlement_not_valid"}, details)
 }
@@ -103,7 +103,7 @@ func TestRescheduleNamesTheCallersBookingInTheNewSession(t *testing.T) {
 	source := createFullSession(studio, 1)
 	other := source.booker.BookSession(studio.CreateSession(thursdayStart).ID)
 
-	response := requestReschedule(source.booker, source.bookingID, other.SessionID)
+	response := tryRescheduleBooking(source.booker, source.bookingID, other.SessionID)
 
 	assert.Equal(t, JSON{"bookingId": other.ID.String()}, response.RequireError(http.StatusConflict, "already_booked"))
 }
@@ -115,7 +115,7 @@ func TestRescheduleDoesNotNameACompanionsBookingInTheNewSession(t *testing.T) {
 	party.payAsCompanion()
 	party.companion.BookSession(target.ID)
 
-	response := requestReschedule(party.booker, party.booking.ID, target.ID)
+	response := tryRescheduleBooking(party.booker, party.booking.ID, target.ID)
 
 	assert.Empty(t, response.RequireError(http.StatusConflict, "already_booked"))
 }
@@ -125,7 +125,7 @@ func TestCompanionCannotReschedule(t *testing.T) {
 	studio := startStudio(t)
 	party, target := bookParty(studio), studio.CreateSession(thursdayStart)
 
-	requestReschedule(party.companion, party.booking.ID, target.ID).RequireError(http.StatusForbidden, "forbidden")
+	tryRescheduleBooking(party.companion, party.booking.ID, target.ID).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestHoldCannotBeRescheduled(t *testing.T) {
@@ -134,7 +134,7 @@ func TestHoldCannotBeRescheduled(t *testing.T) {
 	customer := studio.CreateCustomer()
 	hold := customer.CreateHold(studio.CreateSession().ID)
 
-	requestReschedule(customer, hold.ID, studio.CreateSession().ID).RequireError(http.StatusConflict, "invalid_state")
+	tryRescheduleBooking(customer, hold.ID, studio.CreateSession().ID).RequireError(http.StatusConflict, "invalid_state")
 }
 
 func TestCancelledBookingCannotBeRescheduled(t *testing.T) {
@@ -143,5 +143,5 @@ func TestCancelledBookingCannotBeRescheduled(t *testing.T) {
 	source, target := createFullSession(studio, 1), studio.CreateSession(thursdayStart)
 	source.cancelBooking()
 
-	requestReschedule(source.booker, source.bookingID, target.ID).RequireError(http.StatusConflict, "booking_cancelled")
+	tryRescheduleBooking(source.booker, source.bookingID, target.ID).RequireError(http.StatusConflict, "booking_cancelled")
 }

@@ -15,14 +15,14 @@ import (
 // thursdayStart is one day after the default session's start.
 var thursdayStart = newStartsAtField(72 * time.Hour)
 
-func requestReschedule(customer *apitest.Customer, bookingID, sessionID uuid.UUID) *apitest.Response {
+func tryRescheduleBooking(customer *apitest.Customer, bookingID, sessionID uuid.UUID) *apitest.Response {
 	customer.T.Helper()
 	return customer.Post(getBookingPath(bookingID)+"/reschedule", JSON{"sessionId": sessionID})
 }
 
 func rescheduleBooking(customer *apitest.Customer, bookingID, sessionID uuid.UUID) api.Booking {
 	customer.T.Helper()
-	return apitest.Decode[api.Booking](requestReschedule(customer, bookingID, sessionID), http.StatusOK)
+	return apitest.Decode[api.Booking](tryRescheduleBooking(customer, bookingID, sessionID), http.StatusOK)
 }
 
 func TestRescheduleMovesThePartysCapacity(t *testing.T) {

@@ -104,7 +104,7 @@ func TestTimeChangeAfterCheckinMakesTheBookingCancellable(t *testing.T) {
 
 	moveSession(studio, booking.SessionID, 24*time.Hour)
 
-	customer.RequestCancellation(booking.ID, true).RequireStatus(http.StatusOK)
+	customer.TryCancelBooking(booking.ID, true).RequireStatus(http.StatusOK)
 }
 
 func TestTimeChangeMovesTheCompanionDeadline(t *testing.T) {

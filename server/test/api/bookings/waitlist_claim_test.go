@@ -26,7 +26,7 @@ func TestClaimAcceptsAPartyOfPartySize(t *testing.T) {
 	t.Parallel()
 	offered := createOffer(startStudio(t), 2)
 
-	response := offered.requestClaim(JSON{"companions": []api.Companion{guestWithoutEmail}})
+	response := offered.tryClaimOffer(JSON{"companions": []api.Companion{guestWithoutEmail}})
 
 	assert.Len(t, apitest.Decode[api.Booking](response, http.StatusCreated).Participants, 2)
 }
@@ -35,7 +35,7 @@ func TestClaimForALargerPartyIsRefusedAndKeepsTheOffer(t *testing.T) {
 	t.Parallel()
 	offered := createOffer(startStudio(t), 1)
 
-	response := offered.requestClaim(JSON{"companions": []api.Companion{guestWithoutEmail}})
+	response := offered.tryClaimOffer(JSON{"companions": []api.Companion{guestWithoutEmail}})
 
 	response.RequireError(http.StatusUnprocessableEntity, "invalid_party")
 	assert.Equal(t, api.WaitlistStatusOffered, offered.getEntry().Status)
@@ -65,7 +65,7 @@ func TestClaimIsRefusedAfterItsHoldHasEnded(t *testing.T) {
 	offered := createOffer(startStudio(t), 1)
 	offered.ReleaseHold(offered.claimOffer().ID)
 
-	offered.requestClaim(nil).RequireError(http.StatusConflict, "offer_expired")
+	offered.tryClaimOffer(nil).RequireError(http.StatusConflict, "offer_expired")
 }
 
 func TestClaimIsRefusedAtTheDeadlineWhileTheWorkerIsStopped(t *testing.T) {
@@ -75,7 +75,7 @@ func TestClaimIsRefusedAtTheDeadlineWhileTheWorkerIsStopped(t *testing.T) {
 
 	studio.Server.Clock.Advance(15 * time.Minute)
 
-	offered.requestClaim(nil).RequireError(http.StatusConflict, "offer_expired")
+	offered.tryClaimOffer(nil).RequireError(http.StatusConflict, "offer_expired")
 }
 
 func TestClaimIsRefusedWithoutAnOffer(t *testing.T) {
@@ -84,7 +84,7 @@ func TestClaimIsRefusedWithoutAnOffer(t *testing.T) {
 
 	queued := enqueueCustomer(studio, createFullSession(studio, 1).ID, 1)
 
-	queued.requestClaim(nil).RequireError(http.StatusConflict, "invalid_state")
+	queued.tryClaimOffer(nil).RequireError(http.StatusConflict, "invalid_state")
 }
 
 func TestBookingDirectlyClaimsTheOffer(t *testing.T) {

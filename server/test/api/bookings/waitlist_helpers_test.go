@@ -40,14 +40,14 @@ func (c queuedCustomer) leaveWaitlist() {
 	c.Delete("/waitlist/" + c.entry.ID.String()).RequireStatus(http.StatusNoContent)
 }
 
-func (c queuedCustomer) requestClaim(body any) *apitest.Response {
+func (c queuedCustomer) tryClaimOffer(body any) *apitest.Response {
 	c.T.Helper()
 	return c.Post("/waitlist/"+c.entry.ID.String()+"/claim", body)
 }
 
 func (c queuedCustomer) claimOffer() api.Booking {
 	c.T.Helper()
-	return apitest.Decode[api.Booking](c.requestClaim(nil), http.StatusCreated)
+	return apitest.Decode[api.Booking](c.tryClaimOffer(nil), http.StatusCreated)
 }
 
 func listEntryStatuses(customers ...queuedCustomer) []api.WaitlistStatus {

@@ -54,7 +54,7 @@ func TestExpiredHoldGoesToTheWaitlistBeforeANewBookerWhileTheWorkerIsStopped(t *
 
 	studio.Server.Clock.Advance(10 * time.Minute)
 
-	studio.CreateCustomer().RequestHold(hold.SessionID).RequireError(http.StatusConflict, "session_full")
+	studio.CreateCustomer().TryCreateHold(hold.SessionID).RequireError(http.StatusConflict, "session_full")
 	assert.Equal(t, api.WaitlistStatusOffered, queued.getEntry().Status)
 }
 
@@ -84,7 +84,7 @@ func TestOfferHoldsItsCapacity(t *testing.T) {
 
 	offered := createOffer(studio, 1)
 
-	studio.CreateCustomer().RequestHold(offered.entry.SessionID).RequireError(http.StatusConflict, "session_full")
+	studio.CreateCustomer().TryCreateHold(offered.entry.SessionID).RequireError(http.StatusConflict, "session_full")
 }
 
 func TestOfferLastsOfferHoldMin(t *testing.T) {
@@ -101,7 +101,7 @@ func TestOfferEndsNoLaterThanTheStart(t *testing.T) {
 	assert.Equal(t, "2027-03-01T09:05:00Z", formatTime(*offered.getEntry().OfferExpiresAt))
 }
 
-func TestLapsedOfferGoesToTheNextEntry(t *testing.T) {
+func TestExpiredOfferGoesToTheNextEntry(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	first := createOffer(studio, 1)
@@ -112,7 +112,7 @@ func TestLapsedOfferGoesToTheNextEntry(t *testing.T) {
 	assert.Equal(t, []api.WaitlistStatus{"expired", "offered"}, listEntryStatuses(first, second))
 }
 
-func TestLapsedOfferFreesItsCapacityWhenNobodyIsWaiting(t *testing.T) {
+func TestExpiredOfferFreesItsCapacityWhenNobodyIsWaiting(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	offered := createOffer(studio, 1)

@@ -35,14 +35,14 @@ func TestJoiningIsRefusedWhenThePartyFits(t *testing.T) {
 	studio := startStudio(t)
 	session := studio.CreateSession(JSON{"capacity": 2})
 
-	studio.CreateCustomer().RequestWaitlistEntry(session.ID, 2).RequireError(http.StatusConflict, "session_not_full")
+	studio.CreateCustomer().TryJoinWaitlist(session.ID, 2).RequireError(http.StatusConflict, "session_not_full")
 }
 
 func TestJoiningIsRefusedWhenThePartyExceedsTheCapacity(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 
-	response := studio.CreateCustomer().RequestWaitlistEntry(createFullSession(studio, 2).ID, 3)
+	response := studio.CreateCustomer().TryJoinWaitlist(createFullSession(studio, 2).ID, 3)
 
 	response.RequireError(http.StatusUnprocessableEntity, "invalid_party")
 }
@@ -53,7 +53,7 @@ func TestJoiningIsRefusedWhenThePartyExceedsMaxPartySize(t *testing.T) {
 	session := studio.CreateSession(JSON{"capacity": 2, "maxPartySize": 1})
 	studio.CreateCustomer().BookSession(session.ID)
 
-	response := studio.CreateCustomer().RequestWaitlistEntry(session.ID, 2)
+	response := studio.CreateCustomer().TryJoinWaitlist(session.ID, 2)
 
 	response.RequireError(http.StatusUnprocessableEntity, "invalid_party")
 }
@@ -62,7 +62,7 @@ func TestJoiningIsRefusedForAUserWithABooking(t *testing.T) {
 	t.Parallel()
 	session := createFullSession(startStudio(t), 1)
 
-	session.booker.RequestWaitlistEntry(session.ID, 1).RequireError(http.StatusConflict, "already_booked")
+	session.booker.TryJoinWaitlist(session.ID, 1).RequireError(http.StatusConflict, "already_booked")
 }
 
 func TestJoiningIsRefusedForAUserWithAnActiveEntry(t *testing.T) {
@@ -70,7 +70,7 @@ func TestJoiningIsRefusedForAUserWithAnActiveEntry(t *testing.T) {
 	studio := startStudio(t)
 	queued := enqueueCustomer(studio, createFullSession(studio, 1).ID, 1)
 
-	queued.RequestWaitlistEntry(queued.entry.SessionID, 1).RequireError(http.StatusConflict, "already_waitlisted")
+	queued.TryJoinWaitlist(queued.entry.SessionID, 1).RequireError(http.StatusConflict, "already_waitlisted")
 }
 
 func TestJoiningIsRefusedAtTheStart(t *testing.T) {
@@ -79,7 +79,7 @@ func TestJoiningIsRefusedAtTheStart(t *testing.T) {
 	session := createFullSession(studio, 1)
 	studio.Server.AdvanceClockTo(session.StartsAt)
 
-	studio.CreateCustomer().RequestWaitlistEntry(session.ID, 1).RequireError(http.StatusConflict, "session_closed")
+	studio.CreateCustomer().TryJoinWaitlist(session.ID, 1).RequireError(http.StatusConflict, "session_closed")
 }
 
 func TestEntryThatHasLeftHasNoPosition(t *testing.T) {

@@ -26,7 +26,7 @@ func TestInvalidChargeRequestNamesItsField(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			_, studio, customer := setUp(t)
 
-			studio.SendChargeRequest(customer, testCase.changes).RequireInvalidFields(testCase.expectedField)
+			studio.TryCreateChargeRequest(customer, testCase.changes).RequireInvalidFields(testCase.expectedField)
 		})
 	}
 }

@@ -12,7 +12,7 @@ import (
 
 var expiresInTenDays = JSON{"validTo": apitest.StartTime.Add(10 * day)}
 
-func TestReminderGoesOutAWeekBeforeUnusedCreditsExpire(t *testing.T) {
+func TestReminderIsSentAWeekBeforeUnusedCreditsExpire(t *testing.T) {
 	server, studio, customer := setUp(t)
 	pack := studio.IssuePack(customer, 2, expiresInTenDays)
 

@@ -48,7 +48,7 @@ func TestChargeIsRefundedInFullWhenTheOrderCanNoLongerComplete(t *testing.T) {
 	}
 }
 
-func TestUserIsToldOnceOfARefundedCharge(t *testing.T) {
+func TestUserIsNotifiedOnceOfARefundedCharge(t *testing.T) {
 	server, _, customer := setUp(t)
 	orderID := holdSession(customer)
 	challengeURL := startChallenge(customer, orderID)

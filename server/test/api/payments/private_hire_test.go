@@ -35,7 +35,7 @@ func TestBookerGetsTheAdvanceBackWhenTheCompanionPays(t *testing.T) {
 	assert.Equal(t, api.OrderStatusPaid, booker.GetOrder(bookerOrder.ID).Status)
 }
 
-func TestBookerIsToldOfTheReturnedAdvance(t *testing.T) {
+func TestBookerIsNotifiedOfTheReturnedAdvance(t *testing.T) {
 	_, studio, booker := setUp(t)
 	studio.AddCredit(booker, 2001)
 	companion := studio.CreateCustomer()

@@ -48,7 +48,7 @@ func TestReceiptListsItsRefunds(t *testing.T) {
 	}, receipt.Refunds)
 }
 
-func TestCardRefundIsRetriedUntilTheGatewayIsBack(t *testing.T) {
+func TestCardRefundIsRetriedUntilTheGatewayRecovers(t *testing.T) {
 	server, _, customer := setUp(t)
 	paid := customer.PayOrder(holdSession(customer))
 	server.Fakes.Gateway.SetUnavailable(true)

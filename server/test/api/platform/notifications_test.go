@@ -23,7 +23,7 @@ func sendNotification(customer *apitest.Customer, message notification.Message) 
 	server := customer.Business.Server
 	message.UserID, message.BusinessID = customer.User.ID, customer.Business.ID
 	require.NoError(customer.T, server.App.DB.Transact(context.Background(), func(tx *gorm.DB) error {
-		return notification.Send(tx, server.Clock.Now(), message)
+		return notification.Send(tx, message, server.Clock.Now())
 	}))
 }
 

@@ -80,7 +80,7 @@ func (s *sequence) prepareChallengeAnswer(challenge *target) request {
 
 func (s *sequence) prepareChargeRequest() request {
 	customer, fields := pick(s, s.customers...), JSON{"amount": apitest.GBP(700), "method": pick(s, "card", "credit")}
-	return func() *apitest.Response { return s.studio.SendChargeRequest(customer, fields) }
+	return func() *apitest.Response { return s.studio.TryCreateChargeRequest(customer, fields) }
 }
 
 func (s *sequence) prepareChargeApproval(charge *target) request {

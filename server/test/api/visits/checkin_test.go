@@ -29,7 +29,7 @@ func TestCheckinWindowIncludesBothEnds(t *testing.T) {
 			booking := customer.BookSession(studio.CreateSession().ID)
 			studio.Server.AdvanceClockTo(booking.Session.StartsAt.Add(offsetFromStart))
 
-			actual := apitest.Decode[api.Booking](requestCheckin(customer, booking.ID), http.StatusOK)
+			actual := apitest.Decode[api.Booking](tryCheckIn(customer, booking.ID), http.StatusOK)
 
 			assert.Equal(t, api.BookingStatusCheckedIn, actual.Status)
 		})
@@ -45,7 +45,7 @@ func TestCheckinOutsideWindowIsRefusedWithItsOpeningTime(t *testing.T) {
 			booking := customer.BookSession(studio.CreateSession().ID)
 			studio.Server.AdvanceClockTo(booking.Session.StartsAt.Add(offsetFromStart))
 
-			details := requestCheckin(customer, booking.ID).RequireError(http.StatusConflict, "checkin_window_closed")
+			details := tryCheckIn(customer, booking.ID).RequireError(http.StatusConflict, "checkin_window_closed")
 
 			assert.Equal(t, "2027-03-03T08:30:00Z", details["opensAt"])
 		})
@@ -58,7 +58,7 @@ func TestCheckinNamesUnsignedWaivers(t *testing.T) {
 	session, waiver := createSessionWithWaiver(studio)
 	booking := bookAndOpenWindow(customer, session)
 
-	details := requestCheckin(customer, booking.ID).RequireError(http.StatusConflict, "waiver_unsigned")
+	details := tryCheckIn(customer, booking.ID).RequireError(http.StatusConflict, "waiver_unsigned")
 
 	assert.Equal(t, []any{waiver.ID.String()}, details["waiverIds"])
 }
@@ -71,7 +71,7 @@ func TestCheckinNeedsOnlyBookersSignature(t *testing.T) {
 
 	customer.SignWaiver(waiver)
 
-	requestCheckin(customer, booking.ID).RequireStatus(http.StatusOK)
+	tryCheckIn(customer, booking.ID).RequireStatus(http.StatusOK)
 }
 
 func TestCheckinNeedsSignatureOfRevisedWaiver(t *testing.T) {
@@ -83,7 +83,7 @@ func TestCheckinNeedsSignatureOfRevisedWaiver(t *testing.T) {
 
 	studio.ReviseWaiver(waiver)
 
-	requestCheckin(customer, booking.ID).RequireError(http.StatusConflict, "waiver_unsigned")
+	tryCheckIn(customer, booking.ID).RequireError(http.StatusConflict, "waiver_unsigned")
 }
 
 func TestConcurrentCheckinsEarnPointsOnce(t *testing.T) {
@@ -91,7 +91,7 @@ func TestConcurrentCheckinsEarnPointsOnce(t *testing.T) {
 	studio, customer := startStudio(t)
 	booking := bookAndOpenWindow(customer, studio.CreateSession())
 
-	responses := apitest.SendConcurrently(4, func(int) *apitest.Response { return requestCheckin(customer, booking.ID) })
+	responses := apitest.SendConcurrently(4, func(int) *apitest.Response { return tryCheckIn(customer, booking.ID) })
 
 	require.Equal(t, map[int]int{http.StatusOK: 4}, apitest.CountStatuses(responses))
 	assert.EqualValues(t, 10, customer.GetWallet().PointsBalance)
@@ -101,10 +101,10 @@ func TestRepeatedCheckinAfterWindowKeepsFirstResult(t *testing.T) {
 	t.Parallel()
 	studio, customer := startStudio(t)
 	booking := bookAndOpenWindow(customer, studio.CreateSession())
-	expected := apitest.Decode[api.Booking](requestCheckin(customer, booking.ID), http.StatusOK)
+	expected := apitest.Decode[api.Booking](tryCheckIn(customer, booking.ID), http.StatusOK)
 	studio.Server.AdvanceClock(time.Hour)
 
-	actual := apitest.Decode[api.Booking](requestCheckin(customer, booking.ID), http.StatusOK)
+	actual := apitest.Decode[api.Booking](tryCheckIn(customer, booking.ID), http.StatusOK)
 
 	assert.Equal(t, expected, actual)
 }
@@ -115,7 +115,7 @@ func TestCompanionCannotUseSelfCheckin(t *testing.T) {
 	companion := studio.CreateCustomer()
 	booking := bookAndOpenWindow(booker, studio.CreateSession(), companion.ToGuest())
 
-	requestCheckin(companion, booking.ID).RequireError(http.StatusForbidden, "forbidden")
+	tryCheckIn(companion, booking.ID).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestCheckinOfHoldIsRefused(t *testing.T) {
@@ -123,7 +123,7 @@ func TestCheckinOfHoldIsRefused(t *testing.T) {
 	studio, customer := startStudio(t)
 	hold := customer.CreateHold(studio.CreateSession(apitest.JSON{"startsAt": apitest.StartTime.Add(20 * time.Minute)}).ID)
 
-	requestCheckin(customer, hold.ID).RequireError(http.StatusConflict, "invalid_state")
+	tryCheckIn(customer, hold.ID).RequireError(http.StatusConflict, "invalid_state")
 }
 
 func TestDeskAcceptsCodeInLowerCaseWithSpacesAndHyphens(t *testing.T) {

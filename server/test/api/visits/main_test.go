@@ -27,7 +27,7 @@ func createSessionWithWaiver(studio *apitest.Business) (api.Session, api.Waiver)
 	return studio.CreateSession(apitest.JSON{"waiverIds": []uuid.UUID{waiver.ID}}), waiver
 }
 
-func requestCheckin(customer *apitest.Customer, bookingID uuid.UUID) *apitest.Response {
+func tryCheckIn(customer *apitest.Customer, bookingID uuid.UUID) *apitest.Response {
 	return customer.Post("/checkin", apitest.JSON{"bookingId": bookingID})
 }
 

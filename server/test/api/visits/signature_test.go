@@ -84,7 +84,7 @@ func TestSigningOutdatedVersionIsRefused(t *testing.T) {
 	outdated := studio.CreateWaiver()
 	studio.ReviseWaiver(outdated)
 
-	customer.RequestSignature(outdated).RequireError(http.StatusConflict, "waiver_version_outdated")
+	customer.TrySignWaiver(outdated).RequireError(http.StatusConflict, "waiver_version_outdated")
 }
 
 func TestSigningNamesEveryInvalidField(t *testing.T) {
@@ -93,7 +93,7 @@ func TestSigningNamesEveryInvalidField(t *testing.T) {
 	field := apitest.JSON{"key": "contact", "label": "Emergency contact", "type": "text", "required": true}
 	waiver := studio.CreateWaiver(apitest.JSON{"fields": []apitest.JSON{field}})
 
-	response := customer.RequestSignature(waiver, apitest.JSON{
+	response := customer.TrySignWaiver(waiver, apitest.JSON{
 		"answers":      apitest.JSON{"contact": "  ", "shoeSize": "9"},
 		"signaturePng": "",
 	})
@@ -118,7 +118,7 @@ func TestSigningRefusesInvalidImage(t *testing.T) {
 	}
 
 	for name, test := range tests {
-		response := customer.RequestSignature(waiver, apitest.JSON{"signaturePng": test.image})
+		response := customer.TrySignWaiver(waiver, apitest.JSON{"signaturePng": test.image})
 
 		assert.Equal(t, test.expected, response.RequireError(http.StatusBadRequest, "invalid_request")["signaturePng"], name)
 	}
@@ -130,7 +130,7 @@ func TestSigningDuringStorageOutageStoresNothing(t *testing.T) {
 	waiver := studio.CreateWaiver()
 	studio.Server.Fakes.S3.SetUnavailable(true)
 
-	customer.RequestSignature(waiver).RequireError(http.StatusServiceUnavailable, "service_unavailable")
+	customer.TrySignWaiver(waiver).RequireError(http.StatusServiceUnavailable, "service_unavailable")
 
 	assert.Nil(t, apitest.Get[api.WaiverList](customer, "/waivers").Items[0].SignedVersion)
 }
