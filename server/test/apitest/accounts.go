@@ -110,6 +110,12 @@ func (c *Client) RegisterDevice() string {
 	return pushToken
 }
 
+// DeleteAccount deletes the account of the client's user.
+func (c *Client) DeleteAccount() {
+	c.T.Helper()
+	c.Delete("/account").RequireStatus(http.StatusNoContent)
+}
+
 // UploadLogo sends content as the business's logo.
 func (b *Business) UploadLogo(content []byte) *Response {
 	b.T.Helper()

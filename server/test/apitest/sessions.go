@@ -34,6 +34,13 @@ func (b *Business) CreateSession(overrides ...JSON) api.Session {
 	return Decode[api.Session](b.Post("/staff/sessions", b.NewSessionBody(overrides...)), http.StatusCreated)
 }
 
+// CreateSessionWithWaiver publishes a new waiver and a session that requires it.
+func (b *Business) CreateSessionWithWaiver() (api.Session, api.Waiver) {
+	b.T.Helper()
+	waiver := b.CreateWaiver()
+	return b.CreateSession(JSON{"waiverIds": []uuid.UUID{waiver.ID}}), waiver
+}
+
 // GetSession returns a session as staff see it.
 func (b *Business) GetSession(sessionID uuid.UUID) api.Session {
 	b.T.Helper()

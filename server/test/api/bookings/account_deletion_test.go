@@ -1,7 +1,6 @@
 package bookings_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -10,18 +9,13 @@ import (
 	"passfold/server/test/apitest"
 )
 
-func deleteAccount(customer *apitest.Customer) {
-	customer.T.Helper()
-	customer.Delete("/account").RequireStatus(http.StatusNoContent)
-}
-
 func TestDeletionFreesTheCapacityOfAHold(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
 	session, customer := studio.CreateSession(), studio.CreateCustomer()
 	customer.CreateHold(session.ID)
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	assert.Equal(t, 10, studio.GetSession(session.ID).RemainingCapacity)
 }
@@ -33,7 +27,7 @@ func TestDeletionFreesTwoParticipationsInOneSession(t *testing.T) {
 	studio.CreateCustomer().BookSession(session.ID, customer.ToGuest())
 	customer.BookSession(session.ID)
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	assert.Equal(t, 1, studio.GetSession(session.ID).BookedCount)
 }
@@ -44,7 +38,7 @@ func TestBookerDoesNotPayForAGuestWhoIsDeletedDuringTheHold(t *testing.T) {
 	booker, guest := studio.CreateCustomer(), studio.CreateCustomer()
 	hold := booker.CreateHold(studio.CreateSession().ID, guest.ToGuest())
 
-	deleteAccount(guest)
+	guest.DeleteAccount()
 
 	assert.Equal(t, apitest.GBP(1500), booker.PayOrder(*hold.OrderID).Total)
 }
@@ -53,7 +47,7 @@ func TestPaymentLinkOfADeletedCompanionIsCancelled(t *testing.T) {
 	t.Parallel()
 	party := bookParty(startStudio(t))
 
-	deleteAccount(party.companion)
+	party.companion.DeleteAccount()
 
 	assert.Equal(t, api.PaymentLinkStatusCancelled, getPaymentLink(party.booker.Client, party.invitation).Status)
 }

@@ -13,8 +13,6 @@ import (
 	"passfold/server/test/apitest"
 )
 
-type JSON = apitest.JSON
-
 // guestWithoutEmail is a companion whom the booker pays for.
 var guestWithoutEmail = api.Companion{Name: "Riley Chen"}
 

@@ -19,7 +19,8 @@ func removeGateway(dependencies *app.Dependencies, _ *httpapi.Options) {
 }
 
 func TestCardPaymentConfirmsTheBooking(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 
 	paid := customer.PayOrder(holdSession(customer))
 
@@ -28,13 +29,15 @@ func TestCardPaymentConfirmsTheBooking(t *testing.T) {
 }
 
 func TestCardPartWithoutACardIsRefused(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	customer.TryPayOrder(holdSession(customer)).RequireInvalidFields("cardToken")
 }
 
 func TestMistypedCardNumberGetsNoToken(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	tokenURL := *apitest.Get[api.PaymentConfig](customer, "/payment-config").CardTokenURL
 
 	response := server.Anonymous.Post(tokenURL, JSON{"number": "4242 4242 4242 4241", "expMonth": 12, "expYear": 2030, "cvc": "123"})
@@ -43,7 +46,8 @@ func TestMistypedCardNumberGetsNoToken(t *testing.T) {
 }
 
 func TestUnknownCardTokenIsDeclined(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	response := customer.TryPayOrder(holdSession(customer), JSON{"cardToken": "tok_unknown"})
 
@@ -51,7 +55,8 @@ func TestUnknownCardTokenIsDeclined(t *testing.T) {
 }
 
 func TestDeclineGivesTheProvidersReason(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	response := customer.TryPayOrder(holdSession(customer), customer.NewCard(fakegateway.DeclinedCard))
 
@@ -59,7 +64,8 @@ func TestDeclineGivesTheProvidersReason(t *testing.T) {
 }
 
 func TestDeclineKeepsTheHoldUntilItsOriginalDeadline(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 	server.AdvanceClock(4 * time.Minute)
 
@@ -71,7 +77,8 @@ func TestDeclineKeepsTheHoldUntilItsOriginalDeadline(t *testing.T) {
 }
 
 func TestDeclineTakesNothingFromTheWallet(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.AddCredit(customer, 400)
 	voucher := studio.IssueVoucher(500)
 	expected := customer.GetWallet()
@@ -84,7 +91,8 @@ func TestDeclineTakesNothingFromTheWallet(t *testing.T) {
 }
 
 func TestSecondCardIsChargedOnceAfterADecline(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 	customer.TryPayOrder(orderID, customer.NewCard(fakegateway.DeclinedCard)).RequireStatus(http.StatusPaymentRequired)
 
@@ -95,13 +103,15 @@ func TestSecondCardIsChargedOnceAfterADecline(t *testing.T) {
 }
 
 func TestPaymentConfigHasNoTokenURLWithoutAGateway(t *testing.T) {
-	_, _, customer := setUp(t, removeGateway)
+	t.Parallel()
+	_, _, customer := startStudio(t, removeGateway)
 
 	assert.Nil(t, apitest.Get[api.PaymentConfig](customer, "/payment-config").CardTokenURL)
 }
 
 func TestCardPaymentIsUnavailableWithoutAGateway(t *testing.T) {
-	_, _, customer := setUp(t, removeGateway)
+	t.Parallel()
+	_, _, customer := startStudio(t, removeGateway)
 
 	response := customer.TryPayOrder(holdSession(customer), JSON{"cardToken": "tok_1"})
 
@@ -109,7 +119,8 @@ func TestCardPaymentIsUnavailableWithoutAGateway(t *testing.T) {
 }
 
 func TestCreditPaysWithoutAGateway(t *testing.T) {
-	_, studio, customer := setUp(t, removeGateway)
+	t.Parallel()
+	_, studio, customer := startStudio(t, removeGateway)
 	studio.AddCredit(customer, 1500)
 
 	paid := apitest.Decode[api.Order](customer.TryPayOrder(holdSession(customer), applyCredit), http.StatusOK)

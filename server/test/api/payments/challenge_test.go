@@ -13,7 +13,8 @@ import (
 )
 
 func TestOpenChallengeLeavesTheOrderPending(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 
 	challengeURL := startChallenge(customer, orderID)
@@ -24,13 +25,15 @@ func TestOpenChallengeLeavesTheOrderPending(t *testing.T) {
 }
 
 func TestChallengeURLIsAbsolute(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	assert.Contains(t, startChallenge(customer, holdSession(customer)), customer.BaseURL+"/")
 }
 
 func TestChallengePageShowsTheAmount(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 
 	page := server.Anonymous.Get(startChallenge(customer, holdSession(customer)))
 
@@ -38,7 +41,8 @@ func TestChallengePageShowsTheAmount(t *testing.T) {
 }
 
 func TestApprovedChallengePaysTheOrder(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 
 	customer.AnswerChallenge(startChallenge(customer, orderID), "approve")
@@ -49,7 +53,8 @@ func TestApprovedChallengePaysTheOrder(t *testing.T) {
 }
 
 func TestFailedChallengeIsADeclineThatKeepsTheHold(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 
 	customer.AnswerChallenge(startChallenge(customer, orderID), "fail")
@@ -60,7 +65,8 @@ func TestFailedChallengeIsADeclineThatKeepsTheHold(t *testing.T) {
 }
 
 func TestAbandonedChallengeEndsAfterThirtyMinutes(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 	startChallenge(customer, orderID)
 
@@ -70,7 +76,8 @@ func TestAbandonedChallengeEndsAfterThirtyMinutes(t *testing.T) {
 }
 
 func TestPayAfterAnApprovedChallengeChargesNoSecondCard(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 	secondPayment := customer.PreparePayment(orderID, customer.NewCard(fakegateway.ApprovedVisa))
 	customer.AnswerChallenge(startChallenge(customer, orderID), "approve")
@@ -81,7 +88,8 @@ func TestPayAfterAnApprovedChallengeChargesNoSecondCard(t *testing.T) {
 }
 
 func TestTopUpDuringAChallengeDoesNotChangeWhatIsTaken(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.AddCredit(customer, 400)
 	orderID := holdSession(customer)
 	challengeURL := startChallenge(customer, orderID, applyCredit)

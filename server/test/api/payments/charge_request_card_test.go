@@ -16,7 +16,8 @@ import (
 var byCard = JSON{"method": "card"}
 
 func TestCardChargeUsesThePreselectedCardAndNoCredit(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	payAndSaveCard(customer, fakegateway.ApprovedVisa)
 	studio.AddCredit(customer, 400)
 
@@ -26,13 +27,15 @@ func TestCardChargeUsesThePreselectedCardAndNoCredit(t *testing.T) {
 }
 
 func TestCardChargeWithoutACardIsRefused(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 
 	approveCharge(customer, studio.CreateChargeRequest(customer, byCard)).RequireInvalidFields("cardToken")
 }
 
 func TestDeclinedCardLeavesTheRequestPending(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	request := studio.CreateChargeRequest(customer, byCard)
 
 	approveCharge(customer, request, customer.NewCard(fakegateway.DeclinedCard)).
@@ -48,7 +51,8 @@ func startChargeChallenge(customer *apitest.Customer) api.ChargeRequest {
 }
 
 func TestRequestIsApprovedOnceItsChallengeIs(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	request := startChargeChallenge(customer)
 	require.Equal(t, api.ChargeRequestStatusPending, request.Status)
 
@@ -58,7 +62,8 @@ func TestRequestIsApprovedOnceItsChallengeIs(t *testing.T) {
 }
 
 func TestChargeForARequestDeclinedDuringItsChallengeIsRefunded(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	request := startChargeChallenge(customer)
 	declineCharge(customer, request).RequireStatus(http.StatusOK)
 
@@ -68,7 +73,8 @@ func TestChargeForARequestDeclinedDuringItsChallengeIsRefunded(t *testing.T) {
 }
 
 func TestChargeForARequestThatExpiredDuringItsChallengeIsRefunded(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	request := startChargeChallenge(customer)
 	server.Clock.Advance(5 * time.Minute)
 
@@ -78,7 +84,8 @@ func TestChargeForARequestThatExpiredDuringItsChallengeIsRefunded(t *testing.T) 
 }
 
 func TestExpiryFailsTheRequestsOrder(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	request := startChargeChallenge(customer)
 
 	server.AdvanceClock(5 * time.Minute)
@@ -87,7 +94,8 @@ func TestExpiryFailsTheRequestsOrder(t *testing.T) {
 }
 
 func TestRequestsOrderCannotBePaidThroughCheckout(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	request := startChargeChallenge(customer)
 
 	customer.SendPayment(*request.OrderID, JSON{"quoteHash": ""}).RequireError(http.StatusConflict, "invalid_state")

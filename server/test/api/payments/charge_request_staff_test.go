@@ -24,7 +24,8 @@ func TestInvalidChargeRequestNamesItsField(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			_, studio, customer := setUp(t)
+			t.Parallel()
+			_, studio, customer := startStudio(t)
 
 			studio.TryCreateChargeRequest(customer, testCase.changes).RequireInvalidFields(testCase.expectedField)
 		})
@@ -32,7 +33,8 @@ func TestInvalidChargeRequestNamesItsField(t *testing.T) {
 }
 
 func TestWithdrawnRequestCannotBeApproved(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 
 	withdrawn := decodeChargeRequest(withdrawCharge(studio, requestCredit(customer)))
 
@@ -40,14 +42,16 @@ func TestWithdrawnRequestCannotBeApproved(t *testing.T) {
 }
 
 func TestApprovedRequestCannotBeWithdrawn(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	approved := decodeChargeRequest(approveCharge(customer, requestCredit(customer)))
 
 	withdrawCharge(studio, approved).RequireError(http.StatusConflict, "invalid_state")
 }
 
 func TestStaffListOnlyTheirOwnChargeRequests(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	expected := studio.CreateChargeRequest(customer)
 	club := server.CreateBusiness()
 	club.CreateChargeRequest(club.LinkUser(customer.User))

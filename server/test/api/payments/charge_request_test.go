@@ -43,7 +43,8 @@ func requestCredit(customer *apitest.Customer) api.ChargeRequest {
 }
 
 func TestChargeRequestTakesNothingBeforeApproval(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 
 	requestCredit(customer)
 	server.RunDueJobs()
@@ -52,7 +53,8 @@ func TestChargeRequestTakesNothingBeforeApproval(t *testing.T) {
 }
 
 func TestChargeRequestNotifiesTheUser(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 
 	request := studio.CreateChargeRequest(customer)
 
@@ -62,7 +64,8 @@ func TestChargeRequestNotifiesTheUser(t *testing.T) {
 }
 
 func TestChargeRequestSendsALiveEvent(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	connection := customer.OpenLiveConnection()
 
 	studio.CreateChargeRequest(customer)
@@ -71,7 +74,8 @@ func TestChargeRequestSendsALiveEvent(t *testing.T) {
 }
 
 func TestApprovedCreditChargeWritesALedgerEntry(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	approved := decodeChargeRequest(approveCharge(customer, requestCredit(customer)))
 
@@ -83,7 +87,8 @@ func TestApprovedCreditChargeWritesALedgerEntry(t *testing.T) {
 }
 
 func TestApprovalCreatesAPaidOrderWithAReceipt(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	approved := decodeChargeRequest(approveCharge(customer, requestCredit(customer)))
 
@@ -93,7 +98,8 @@ func TestApprovalCreatesAPaidOrderWithAReceipt(t *testing.T) {
 }
 
 func TestRepeatedApprovalChangesNothing(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	expected := decodeChargeRequest(approveCharge(customer, requestCredit(customer)))
 
 	actual := decodeChargeRequest(approveCharge(customer, expected))
@@ -103,7 +109,8 @@ func TestRepeatedApprovalChangesNothing(t *testing.T) {
 }
 
 func TestInsufficientCreditLeavesTheRequestPendingAlthoughACardIsSaved(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	payAndSaveCard(customer, fakegateway.ApprovedVisa)
 	studio.AddCredit(customer, 1999)
 	request := studio.CreateChargeRequest(customer)
@@ -115,7 +122,8 @@ func TestInsufficientCreditLeavesTheRequestPendingAlthoughACardIsSaved(t *testin
 }
 
 func TestDeclinedRequestWritesNoLedgerEntry(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	declined := decodeChargeRequest(declineCharge(customer, requestCredit(customer)))
 
@@ -124,28 +132,32 @@ func TestDeclinedRequestWritesNoLedgerEntry(t *testing.T) {
 }
 
 func TestRepeatedDeclineChangesNothing(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	expected := decodeChargeRequest(declineCharge(customer, requestCredit(customer)))
 
 	assert.Equal(t, expected, decodeChargeRequest(declineCharge(customer, expected)))
 }
 
 func TestDeclinedRequestCannotBeApproved(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	declined := decodeChargeRequest(declineCharge(customer, requestCredit(customer)))
 
 	approveCharge(customer, declined).RequireError(http.StatusConflict, "invalid_state")
 }
 
 func TestApprovedRequestCannotBeDeclined(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	approved := decodeChargeRequest(approveCharge(customer, requestCredit(customer)))
 
 	declineCharge(customer, approved).RequireError(http.StatusConflict, "invalid_state")
 }
 
 func TestRequestExpiresAtItsDeadlineWithTheWorkerStopped(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	request := requestCredit(customer)
 
 	server.Clock.Advance(day)
@@ -155,7 +167,8 @@ func TestRequestExpiresAtItsDeadlineWithTheWorkerStopped(t *testing.T) {
 }
 
 func TestExpiryJobRunTwiceExpiresOnlyPendingRequests(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	approveCharge(customer, requestCredit(customer)).RequireStatus(http.StatusOK)
 	studio.CreateChargeRequest(customer)
 
@@ -169,7 +182,8 @@ func TestExpiryJobRunTwiceExpiresOnlyPendingRequests(t *testing.T) {
 }
 
 func TestApprovingAnotherUsersRequestIsForbidden(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 
 	approveCharge(customer, requestCredit(studio.CreateCustomer())).RequireError(http.StatusForbidden, "forbidden")
 }

@@ -13,13 +13,15 @@ import (
 )
 
 func TestNewWalletIsEmpty(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	assert.Equal(t, api.Wallet{Entitlements: []api.Entitlement{}, CreditBalance: apitest.GBP(0)}, customer.GetWallet())
 }
 
 func TestWalletShowsOnlyTheActiveBusiness(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 5)
 	studio.AddCredit(customer, 400)
 
@@ -37,7 +39,8 @@ func TestWalletKeepsEntitlementsOfEveryStatus(t *testing.T) {
 	}
 	for expected, fields := range cases {
 		t.Run(string(expected), func(t *testing.T) {
-			_, studio, customer := setUp(t)
+			t.Parallel()
+			_, studio, customer := startStudio(t)
 
 			pack := studio.IssuePack(customer, 5, fields)
 
@@ -47,7 +50,8 @@ func TestWalletKeepsEntitlementsOfEveryStatus(t *testing.T) {
 }
 
 func TestPackIssuedBeforeFirstSignInIsInTheWallet(t *testing.T) {
-	server, studio, _ := setUp(t)
+	t.Parallel()
+	server, studio, _ := startStudio(t)
 	response := studio.Post("/staff/customers", JSON{"email": "new@example.com", "name": "Noor Aziz"})
 	added := &apitest.Customer{CustomerID: apitest.Decode[api.Customer](response, http.StatusCreated).CustomerID}
 	pack := studio.IssuePack(added, 5)
@@ -58,7 +62,8 @@ func TestPackIssuedBeforeFirstSignInIsInTheWallet(t *testing.T) {
 }
 
 func TestRevokedPackStaysVisibleAndCoversNothing(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	pack := studio.IssuePack(customer, 5)
 
 	revokeEntitlement(studio, pack)
@@ -68,7 +73,8 @@ func TestRevokedPackStaysVisibleAndCoversNothing(t *testing.T) {
 }
 
 func TestIssuingAnEntitlementSendsAWalletEvent(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	connection := customer.OpenLiveConnection()
 
 	studio.IssuePack(customer, 5)
@@ -77,7 +83,8 @@ func TestIssuingAnEntitlementSendsAWalletEvent(t *testing.T) {
 }
 
 func TestUsagesListTheVisitsThatUsedAndReturnedACredit(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	pack := studio.IssuePack(customer, 5)
 	paid := customer.PayOrder(holdSession(customer))
 	customer.CancelBooking(*paid.BookingID)
@@ -92,14 +99,16 @@ func TestUsagesListTheVisitsThatUsedAndReturnedACredit(t *testing.T) {
 }
 
 func TestUsagesOfAnotherUsersPackAreForbidden(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	pack := studio.IssuePack(studio.CreateCustomer(), 5)
 
 	customer.Get("/wallet/entitlements/"+pack.ID.String()+"/usages").RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestStaffEntitlementListNamesEachOwner(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	pack := studio.IssuePack(customer, 5)
 	unownedVoucher := studio.IssueVoucher(2000)
 
@@ -131,7 +140,8 @@ func TestInvalidEntitlementNamesItsField(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			_, studio, customer := setUp(t)
+			t.Parallel()
+			_, studio, customer := startStudio(t)
 			body := apitest.MergeJSON(JSON{"name": "Offer", "customerId": customer.CustomerID}, testCase.valid, testCase.changes)
 			maps.DeleteFunc(body, func(_ string, value any) bool { return value == nil })
 

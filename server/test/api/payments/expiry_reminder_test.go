@@ -13,7 +13,8 @@ import (
 var expiresInTenDays = JSON{"validTo": apitest.StartTime.Add(10 * day)}
 
 func TestReminderIsSentAWeekBeforeUnusedCreditsExpire(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	pack := studio.IssuePack(customer, 2, expiresInTenDays)
 
 	server.AdvanceClock(3 * day)
@@ -25,7 +26,8 @@ func TestReminderIsSentAWeekBeforeUnusedCreditsExpire(t *testing.T) {
 }
 
 func TestExpiryReminderIsNotSentEarly(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 2, expiresInTenDays)
 
 	server.AdvanceClock(3*day - time.Second)
@@ -34,7 +36,8 @@ func TestExpiryReminderIsNotSentEarly(t *testing.T) {
 }
 
 func TestExpiryReminderIsSentOnce(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 2, expiresInTenDays)
 
 	server.AdvanceClock(3 * day)
@@ -44,7 +47,8 @@ func TestExpiryReminderIsSentOnce(t *testing.T) {
 }
 
 func TestUsedUpPackGetsNoExpiryReminder(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 0, expiresInTenDays)
 
 	server.AdvanceClock(3 * day)
@@ -53,7 +57,8 @@ func TestUsedUpPackGetsNoExpiryReminder(t *testing.T) {
 }
 
 func TestExpiryReminderForAVoucherGivesItsValue(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.IssueVoucher(1250, JSON{"customerId": customer.CustomerID}, expiresInTenDays)
 
 	server.AdvanceClock(3 * day)

@@ -30,12 +30,13 @@ func TestChargeIsRefundedInFullWhenTheOrderCanNoLongerComplete(t *testing.T) {
 			customer.PayOrder(holdSession(customer), applyCredit)
 		},
 		"account deleted": func(customer *apitest.Customer, _ api.Booking) {
-			customer.Delete("/account").RequireStatus(http.StatusNoContent)
+			customer.DeleteAccount()
 		},
 	}
 	for name, interruptPayment := range cases {
 		t.Run(name, func(t *testing.T) {
-			server, studio, customer := setUp(t)
+			t.Parallel()
+			server, studio, customer := startStudio(t)
 			studio.AddCredit(customer, 400)
 			hold := customer.CreateHold(studio.CreateSession().ID)
 			challengeURL := startChallenge(customer, *hold.OrderID, applyCredit)
@@ -49,7 +50,8 @@ func TestChargeIsRefundedInFullWhenTheOrderCanNoLongerComplete(t *testing.T) {
 }
 
 func TestUserIsNotifiedOnceOfARefundedCharge(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 	challengeURL := startChallenge(customer, orderID)
 	server.AdvanceClock(10 * time.Minute)
@@ -65,7 +67,8 @@ func TestUserIsNotifiedOnceOfARefundedCharge(t *testing.T) {
 }
 
 func TestChargeWhoseVoucherWasTakenLeavesThePackUntouched(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	pack := studio.IssuePack(customer, 5)
 	voucher := studio.IssueVoucher(500)
 	orderID := *customer.CreateHold(studio.CreateSession().ID, api.Companion{Name: "Sam Reed"}).OrderID
@@ -79,7 +82,8 @@ func TestChargeWhoseVoucherWasTakenLeavesThePackUntouched(t *testing.T) {
 }
 
 func TestChargeAtARevokedMemberRateIsRefunded(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	membership := studio.IssueMembership(customer)
 	orderID := holdSession(customer, JSON{"memberPrice": apitest.GBP(1000)})
 	challengeURL := startChallenge(customer, orderID)

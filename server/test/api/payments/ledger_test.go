@@ -17,7 +17,8 @@ func sendLedgerEntry(customer *apitest.Customer, kind string, delta int64) *apit
 }
 
 func TestStatementPagesNewestFirstWithRunningBalances(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.AddCredit(customer, 4400)
 	studio.AddCredit(customer, 600)
 
@@ -29,7 +30,8 @@ func TestStatementPagesNewestFirstWithRunningBalances(t *testing.T) {
 }
 
 func TestStatementFiltersByKind(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.AddCredit(customer, 4400)
 	sendLedgerEntry(customer, "points", 340).RequireStatus(http.StatusCreated)
 
@@ -40,7 +42,8 @@ func TestStatementFiltersByKind(t *testing.T) {
 }
 
 func TestStaffCanAddAndRemovePoints(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	sendLedgerEntry(customer, "points", 340).RequireStatus(http.StatusCreated)
 	sendLedgerEntry(customer, "points", -40).RequireStatus(http.StatusCreated)
@@ -49,14 +52,16 @@ func TestStaffCanAddAndRemovePoints(t *testing.T) {
 }
 
 func TestPointsCannotGoBelowZero(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	sendLedgerEntry(customer, "points", 40).RequireStatus(http.StatusCreated)
 
 	sendLedgerEntry(customer, "points", -41).RequireError(http.StatusUnprocessableEntity, "insufficient_credit")
 }
 
 func TestPointsAreNotAPaymentMethod(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	sendLedgerEntry(customer, "points", 5000).RequireStatus(http.StatusCreated)
 
 	quote := customer.QuoteOrder(holdSession(customer), applyCredit)
@@ -67,7 +72,8 @@ func TestPointsAreNotAPaymentMethod(t *testing.T) {
 func TestInvalidCreditDeltaChangesNoBalance(t *testing.T) {
 	for name, delta := range map[string]int64{"negative": -100, "zero": 0, "overflowing": 1 << 62} {
 		t.Run(name, func(t *testing.T) {
-			_, studio, customer := setUp(t)
+			t.Parallel()
+			_, studio, customer := startStudio(t)
 			studio.AddCredit(customer, 4400)
 
 			sendLedgerEntry(customer, "credit", delta).RequireInvalidFields("delta")
@@ -78,7 +84,8 @@ func TestInvalidCreditDeltaChangesNoBalance(t *testing.T) {
 }
 
 func TestTopUpRepeatedWithItsIdempotencyKeyIsAddedOnce(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.Client = studio.WithHeader("Idempotency-Key", "top-up-1")
 
 	studio.AddCredit(customer, 4400)
@@ -88,14 +95,16 @@ func TestTopUpRepeatedWithItsIdempotencyKeyIsAddedOnce(t *testing.T) {
 }
 
 func TestTopUpByAnotherBusinessIsForbidden(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	body := JSON{"customerId": customer.CustomerID, "kind": "credit", "delta": 100, "reason": "Top-up"}
 
 	server.CreateBusiness().Post("/staff/ledger-entries", body).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestStaffLedgerFiltersByCustomer(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	expected := studio.AddCredit(customer, 4400)
 	studio.AddCredit(studio.CreateCustomer(), 600)
 

@@ -4,8 +4,11 @@ package payments_test
 import (
 	"testing"
 
+	"passfold/server/test/apitest"
 	"passfold/server/test/testdb"
 )
+
+type JSON = apitest.JSON
 
 func TestMain(m *testing.M) {
 	testdb.RunTests(m)

@@ -13,7 +13,8 @@ import (
 )
 
 func TestPayWithPackTakesOneCredit(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	pack := studio.IssuePack(customer, 5)
 
 	paid := customer.PayOrder(holdSession(customer))
@@ -23,7 +24,8 @@ func TestPayWithPackTakesOneCredit(t *testing.T) {
 }
 
 func TestPayWithPackThatCoversCompanionsTakesACreditForEachLine(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	pack := studio.IssuePack(customer, 5, JSON{"coversCompanions": true})
 
 	customer.PayOrder(*customer.CreateHold(studio.CreateSession().ID, api.Companion{Name: "Sam Reed"}).OrderID)
@@ -32,7 +34,8 @@ func TestPayWithPackThatCoversCompanionsTakesACreditForEachLine(t *testing.T) {
 }
 
 func TestPayWithPreferPassKeepsThePackCredit(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	pack := studio.IssuePack(customer, 5)
 	pass := studio.IssuePass(customer)
 
@@ -43,7 +46,8 @@ func TestPayWithPreferPassKeepsThePackCredit(t *testing.T) {
 }
 
 func TestPayTakesVoucherThenCreditThenCard(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	voucher := studio.IssueVoucher(500)
 	studio.AddCredit(customer, 400)
 
@@ -55,7 +59,8 @@ func TestPayTakesVoucherThenCreditThenCard(t *testing.T) {
 }
 
 func TestVoucherAboveThePriceConfirmsWithoutTheGateway(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	voucher := studio.IssueVoucher(2000)
 	orderID := holdSession(customer)
 
@@ -68,7 +73,8 @@ func TestVoucherAboveThePriceConfirmsWithoutTheGateway(t *testing.T) {
 }
 
 func TestVoucherQuotedForTwoOrdersPaysOnlyOne(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	voucher := studio.IssueVoucher(1500)
 	secondOrderID := holdSession(customer)
 	secondPayment := customer.PreparePayment(secondOrderID, useVoucher(voucher), customer.NewCard(fakegateway.ApprovedVisa))
@@ -81,7 +87,8 @@ func TestVoucherQuotedForTwoOrdersPaysOnlyOne(t *testing.T) {
 }
 
 func TestPayAfterTheQuotedCreditWasUsedChargesNoCard(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 1)
 	orderID := holdSession(customer)
 	stalePayment := customer.PreparePayment(orderID, customer.NewCard(fakegateway.ApprovedVisa))
@@ -93,7 +100,8 @@ func TestPayAfterTheQuotedCreditWasUsedChargesNoCard(t *testing.T) {
 }
 
 func TestPayWithOtherOptionsThanQuotedTakesNothing(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.AddCredit(customer, 1500)
 	orderID := holdSession(customer)
 
@@ -104,7 +112,8 @@ func TestPayWithOtherOptionsThanQuotedTakesNothing(t *testing.T) {
 }
 
 func TestPayAfterTheHoldExpiredChargesNoCard(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 	body := customer.PreparePayment(orderID, customer.NewCard(fakegateway.ApprovedVisa))
 	server.Clock.Advance(10 * time.Minute)
@@ -115,7 +124,8 @@ func TestPayAfterTheHoldExpiredChargesNoCard(t *testing.T) {
 }
 
 func TestRepeatedPayReturnsTheSameOrderAndTakesNothingMore(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.AddCredit(customer, 400)
 	orderID := holdSession(customer)
 	card := customer.NewCard(fakegateway.ApprovedVisa)
@@ -129,7 +139,8 @@ func TestRepeatedPayReturnsTheSameOrderAndTakesNothingMore(t *testing.T) {
 }
 
 func TestPayOfACancelledBookingIsRefused(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 	body := customer.PreparePayment(orderID, customer.NewCard(fakegateway.ApprovedVisa))
 	customer.CancelBooking(*customer.PayOrder(orderID).BookingID)
@@ -138,7 +149,8 @@ func TestPayOfACancelledBookingIsRefused(t *testing.T) {
 }
 
 func TestPayOfAnotherUsersOrderIsForbidden(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	orderID := holdSession(customer)
 	body := customer.PreparePayment(orderID, customer.NewCard(fakegateway.ApprovedVisa))
 

@@ -25,7 +25,8 @@ func hireCourt(booker, companion *apitest.Customer, fields ...JSON) (bookerOrder
 }
 
 func TestBookerGetsTheAdvanceBackWhenTheCompanionPays(t *testing.T) {
-	server, studio, booker := setUp(t)
+	t.Parallel()
+	server, studio, booker := startStudio(t)
 	companion := studio.CreateCustomer()
 	bookerOrder, companionOrderID := hireCourt(booker, companion)
 
@@ -36,7 +37,8 @@ func TestBookerGetsTheAdvanceBackWhenTheCompanionPays(t *testing.T) {
 }
 
 func TestBookerIsNotifiedOfTheReturnedAdvance(t *testing.T) {
-	_, studio, booker := setUp(t)
+	t.Parallel()
+	_, studio, booker := startStudio(t)
 	studio.AddCredit(booker, 2001)
 	companion := studio.CreateCustomer()
 	_, companionOrderID := hireCourt(booker, companion, applyCredit)
@@ -49,7 +51,8 @@ func TestBookerIsNotifiedOfTheReturnedAdvance(t *testing.T) {
 }
 
 func TestAdvanceIsKeptWhenTheCompanionsCardIsDeclined(t *testing.T) {
-	_, studio, booker := setUp(t)
+	t.Parallel()
+	_, studio, booker := startStudio(t)
 	companion := studio.CreateCustomer()
 	bookerOrder, companionOrderID := hireCourt(booker, companion)
 
@@ -59,7 +62,8 @@ func TestAdvanceIsKeptWhenTheCompanionsCardIsDeclined(t *testing.T) {
 }
 
 func TestCancellationAfterTheAdvanceRefundsOnlyTheRemainder(t *testing.T) {
-	_, studio, booker := setUp(t)
+	t.Parallel()
+	_, studio, booker := startStudio(t)
 	studio.AddCredit(booker, 5000)
 	companion := studio.CreateCustomer()
 	bookerOrder, companionOrderID := hireCourt(booker, companion, applyCredit)

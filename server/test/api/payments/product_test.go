@@ -33,7 +33,8 @@ func createVoucherProduct(studio *apitest.Business) api.Product {
 }
 
 func TestProductListHasOnlyWhatTheBusinessHasOnSale(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	expected := studio.CreateProduct()
 	archiveProduct(studio, studio.CreateProduct())
 	server.CreateBusiness().CreateProduct()
@@ -42,7 +43,8 @@ func TestProductListHasOnlyWhatTheBusinessHasOnSale(t *testing.T) {
 }
 
 func TestStaffProductListIncludesArchivedProducts(t *testing.T) {
-	_, studio, _ := setUp(t)
+	t.Parallel()
+	_, studio, _ := startStudio(t)
 
 	archived := archiveProduct(studio, studio.CreateProduct())
 
@@ -51,7 +53,8 @@ func TestStaffProductListIncludesArchivedProducts(t *testing.T) {
 }
 
 func TestProductInAnotherCurrencyIsRefused(t *testing.T) {
-	_, studio, _ := setUp(t)
+	t.Parallel()
+	_, studio, _ := startStudio(t)
 	price := api.Money{Amount: 9000, Currency: "EUR"}
 	body := JSON{"type": "pass", "name": "Monthly pass", "coversCompanions": false, "price": price}
 
@@ -59,14 +62,16 @@ func TestProductInAnotherCurrencyIsRefused(t *testing.T) {
 }
 
 func TestVoucherProductWithoutValueIsRefused(t *testing.T) {
-	_, studio, _ := setUp(t)
+	t.Parallel()
+	_, studio, _ := startStudio(t)
 	body := JSON{"type": "voucher", "name": "Gift voucher", "valueLeft": apitest.GBP(0), "price": apitest.GBP(4500)}
 
 	studio.Post("/staff/products", body).RequireInvalidFields("valueLeft")
 }
 
 func TestBoughtPackIsInTheWalletAndOnItsOrder(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 
 	paid := customer.PayOrder(orderProduct(customer, studio.CreateProduct()))
 
@@ -75,7 +80,8 @@ func TestBoughtPackIsInTheWalletAndOnItsOrder(t *testing.T) {
 }
 
 func TestProductValidityCountsCalendarDaysFromThePayment(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	orderID := orderProduct(customer, studio.CreateProduct(JSON{"validityDays": 30}))
 	server.Clock.Advance(day)
 
@@ -85,7 +91,8 @@ func TestProductValidityCountsCalendarDaysFromThePayment(t *testing.T) {
 }
 
 func TestPurchaseSendsAConfirmation(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 
 	customer.PayOrder(orderProduct(customer, studio.CreateProduct()))
 
@@ -95,7 +102,8 @@ func TestPurchaseSendsAConfirmation(t *testing.T) {
 }
 
 func TestDeclinedPurchaseIssuesNothing(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 
 	customer.TryPayOrder(orderProduct(customer, studio.CreateProduct()), customer.NewCard(fakegateway.DeclinedCard)).
 		RequireStatus(http.StatusPaymentRequired)
@@ -104,7 +112,8 @@ func TestDeclinedPurchaseIssuesNothing(t *testing.T) {
 }
 
 func TestPurchasePaidByTwoCardsIssuesOnePack(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	orderID := orderProduct(customer, studio.CreateProduct())
 	challengeURL := startChallenge(customer, orderID)
 	customer.PayOrder(orderID)
@@ -116,14 +125,16 @@ func TestPurchasePaidByTwoCardsIssuesOnePack(t *testing.T) {
 }
 
 func TestArchivedProductCannotBeOrdered(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	archived := archiveProduct(studio, studio.CreateProduct())
 
 	requestProductOrder(customer, archived).RequireError(http.StatusConflict, "invalid_state")
 }
 
 func TestProductArchivedDuringCheckoutCannotBePaid(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	product := studio.CreateProduct()
 	orderID := orderProduct(customer, product)
 	body := customer.PreparePayment(orderID, customer.NewCard(fakegateway.ApprovedVisa))
@@ -134,13 +145,15 @@ func TestProductArchivedDuringCheckoutCannotBePaid(t *testing.T) {
 }
 
 func TestOrderingAProductOfAnotherBusinessIsForbidden(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 
 	requestProductOrder(customer, server.CreateBusiness().CreateProduct()).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestBoughtVoucherIsUnownedInTheBuyersWallet(t *testing.T) {
-	_, studio, buyer := setUp(t)
+	t.Parallel()
+	_, studio, buyer := startStudio(t)
 
 	paid := buyer.PayOrder(orderProduct(buyer, createVoucherProduct(studio)))
 
@@ -150,7 +163,8 @@ func TestBoughtVoucherIsUnownedInTheBuyersWallet(t *testing.T) {
 }
 
 func TestGiftedVoucherMovesFromTheBuyerToTheRecipient(t *testing.T) {
-	_, studio, buyer := setUp(t)
+	t.Parallel()
+	_, studio, buyer := startStudio(t)
 	recipient := studio.CreateCustomer()
 	paid := buyer.PayOrder(orderProduct(buyer, createVoucherProduct(studio)))
 
@@ -162,7 +176,8 @@ func TestGiftedVoucherMovesFromTheBuyerToTheRecipient(t *testing.T) {
 }
 
 func TestVoucherPaysForAPack(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	voucher := studio.IssueVoucher(7000)
 
 	customer.PayOrder(orderProduct(customer, studio.CreateProduct()), useVoucher(voucher))
@@ -171,7 +186,8 @@ func TestVoucherPaysForAPack(t *testing.T) {
 }
 
 func TestVoucherDoesNotPayForAnotherVoucher(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	orderID := orderProduct(customer, createVoucherProduct(studio))
 
 	assert.Equal(t, "not_applicable", getVoucherProblem(quoteWithVoucher(customer, orderID, *studio.IssueVoucher(5000).Code)))

@@ -12,7 +12,8 @@ import (
 )
 
 func TestQuoteAppliesMemberRate(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.IssueMembership(customer)
 
 	quote := customer.QuoteOrder(holdSession(customer, JSON{"memberPrice": apitest.GBP(1000)}))
@@ -28,7 +29,8 @@ func TestQuoteAppliesMemberRate(t *testing.T) {
 }
 
 func TestQuoteNeedsNoBody(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	response := customer.Post("/orders/"+holdSession(customer).String()+"/quote", nil)
 
@@ -36,7 +38,8 @@ func TestQuoteNeedsNoBody(t *testing.T) {
 }
 
 func TestQuoteTakesNothing(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 5)
 	studio.AddCredit(customer, 400)
 	hold := customer.CreateHold(studio.CreateSession().ID, api.Companion{Name: "Sam Reed"})
@@ -48,7 +51,8 @@ func TestQuoteTakesNothing(t *testing.T) {
 }
 
 func TestQuoteLeavesCreditUnlessChosen(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.AddCredit(customer, 400)
 
 	quote := customer.QuoteOrder(holdSession(customer))
@@ -57,7 +61,8 @@ func TestQuoteLeavesCreditUnlessChosen(t *testing.T) {
 }
 
 func TestQuoteUsesTheClassPackAlthoughACourtPackExpiresSooner(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 5, JSON{"categories": []string{"court"}, "validTo": apitest.StartTime.Add(day)})
 	classPack := studio.IssuePack(customer, 5, JSON{"categories": []string{"class"}, "validTo": apitest.StartTime.Add(30 * day)})
 
@@ -67,7 +72,8 @@ func TestQuoteUsesTheClassPackAlthoughACourtPackExpiresSooner(t *testing.T) {
 }
 
 func TestQuoteExplainsAPackThatExpiresBeforeTheSession(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	pack := studio.IssuePack(customer, 5, JSON{"validTo": apitest.StartTime.Add(day)})
 
 	quote := customer.QuoteOrder(holdSession(customer))
@@ -77,7 +83,8 @@ func TestQuoteExplainsAPackThatExpiresBeforeTheSession(t *testing.T) {
 }
 
 func TestQuoteOffersThePassWhenAPackAlsoFits(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 5)
 	studio.IssuePass(customer)
 
@@ -88,7 +95,8 @@ func TestQuoteOffersThePassWhenAPackAlsoFits(t *testing.T) {
 }
 
 func TestQuoteIgnoresTheWalletAtAnotherBusiness(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	club := server.CreateBusiness()
 	clubCustomer := club.LinkUser(customer.User)
 	club.IssuePack(clubCustomer, 5)
@@ -100,7 +108,8 @@ func TestQuoteIgnoresTheWalletAtAnotherBusiness(t *testing.T) {
 }
 
 func TestQuoteOfAnExpiredHoldIsRefused(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 
 	server.AdvanceClock(10 * time.Minute)

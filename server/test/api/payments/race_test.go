@@ -51,7 +51,8 @@ func createCustomers(studio *apitest.Business) []*apitest.Customer {
 }
 
 func TestLastPackCreditPaysOneOfManyConcurrentOrders(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 1)
 
 	statusCounts := racePayments(server, repeatCustomer(customer))
@@ -60,7 +61,8 @@ func TestLastPackCreditPaysOneOfManyConcurrentOrders(t *testing.T) {
 }
 
 func TestAccountCreditPaysOneOfManyConcurrentOrders(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.AddCredit(customer, 1500)
 
 	statusCounts := racePayments(server, repeatCustomer(customer), applyCredit)
@@ -69,7 +71,8 @@ func TestAccountCreditPaysOneOfManyConcurrentOrders(t *testing.T) {
 }
 
 func TestVoucherPaysForOneOfManyConcurrentUsers(t *testing.T) {
-	server, studio, _ := setUp(t)
+	t.Parallel()
+	server, studio, _ := startStudio(t)
 	voucher := studio.IssueVoucher(9000)
 
 	statusCounts := racePayments(server, createCustomers(studio), useVoucher(voucher))
@@ -78,7 +81,8 @@ func TestVoucherPaysForOneOfManyConcurrentUsers(t *testing.T) {
 }
 
 func TestConcurrentPaymentsGetConsecutiveReceiptNumbers(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 
 	racePayments(server, createCustomers(studio), customer.NewCard(fakegateway.ApprovedVisa))
 
@@ -90,7 +94,8 @@ func TestConcurrentPaymentsGetConsecutiveReceiptNumbers(t *testing.T) {
 }
 
 func TestPaySentManyTimesAtOnceChargesOnce(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.AddCredit(customer, 400)
 	orderID := holdSession(customer)
 	body := customer.PreparePayment(orderID, applyCredit, customer.NewCard(fakegateway.ApprovedVisa))
@@ -105,7 +110,8 @@ func TestPaySentManyTimesAtOnceChargesOnce(t *testing.T) {
 }
 
 func TestApproveSentManyTimesAtOnceTakesCreditOnce(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.AddCredit(customer, 4400)
 	request := studio.CreateChargeRequest(customer)
 
@@ -118,7 +124,8 @@ func TestApproveSentManyTimesAtOnceTakesCreditOnce(t *testing.T) {
 }
 
 func TestConcurrentTopUpsAreAllCounted(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	apitest.SendConcurrently(concurrentRequestCount, func(int) *apitest.Response { return sendLedgerEntry(customer, "credit", 100) })
 
@@ -126,7 +133,8 @@ func TestConcurrentTopUpsAreAllCounted(t *testing.T) {
 }
 
 func TestConcurrentVoucherGuessesCannotExceedTheLimit(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	customers := slices.Repeat([]*apitest.Customer{customer}, 40)
 
 	statusCounts := raceOnTwoInstances(server, customers, func(client *apitest.Client, _ int) *apitest.Response {

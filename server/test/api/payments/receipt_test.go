@@ -12,7 +12,8 @@ import (
 )
 
 func TestReceiptLineNamesThePack(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 5)
 
 	paid := customer.PayOrder(holdSession(customer))
@@ -21,7 +22,8 @@ func TestReceiptLineNamesThePack(t *testing.T) {
 }
 
 func TestReceiptListsItsPaymentsInOrder(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.AddCredit(customer, 400)
 
 	paid := customer.PayOrder(holdSession(customer), useVoucher(studio.IssueVoucher(500)), applyCredit)
@@ -34,7 +36,8 @@ func TestReceiptListsItsPaymentsInOrder(t *testing.T) {
 }
 
 func TestReceiptNumbersIncreaseWithinEachBusiness(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	clubCustomer := server.CreateBusiness().LinkUser(customer.User)
 
 	first := customer.PayOrder(holdSession(customer))
@@ -45,7 +48,8 @@ func TestReceiptNumbersIncreaseWithinEachBusiness(t *testing.T) {
 }
 
 func TestOrderListOmitsPendingAndFailedOrders(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	holdSession(customer)
 	customer.ReleaseHold(customer.CreateHold(studio.CreateSession().ID).ID)
 
@@ -53,7 +57,8 @@ func TestOrderListOmitsPendingAndFailedOrders(t *testing.T) {
 }
 
 func TestOrderListOmitsOtherUsersAndBusinesses(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	for _, other := range []*apitest.Customer{studio.CreateCustomer(), server.CreateBusiness().LinkUser(customer.User)} {
 		other.PayOrder(holdSession(other))
 	}
@@ -62,7 +67,8 @@ func TestOrderListOmitsOtherUsersAndBusinesses(t *testing.T) {
 }
 
 func TestOrderListPagesNewestFirst(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	older := customer.PayOrder(holdSession(customer))
 	newer := customer.PayOrder(holdSession(customer))
 
@@ -75,7 +81,8 @@ func TestOrderListPagesNewestFirst(t *testing.T) {
 }
 
 func TestStaffOrderListFiltersByCustomer(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	other := studio.CreateCustomer()
 	customer.PayOrder(holdSession(customer))
 	other.PayOrder(holdSession(other))
@@ -87,7 +94,8 @@ func TestStaffOrderListFiltersByCustomer(t *testing.T) {
 }
 
 func TestStaffOrderListHidesTheCard(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	customer.CancelBooking(*customer.PayOrder(holdSession(customer)).BookingID)
 
 	receipt := apitest.Get[api.OrderList](studio, "/staff/orders").Items[0]
@@ -99,7 +107,8 @@ func TestStaffOrderListHidesTheCard(t *testing.T) {
 func TestConfirmationEmailUsesTheCurrencysExponent(t *testing.T) {
 	for currency, expected := range map[string]string{"JPY": "¥1,050", "KWD": "KWD\u00a01.050"} {
 		t.Run(currency, func(t *testing.T) {
-			server, _, _ := setUp(t)
+			t.Parallel()
+			server, _, _ := startStudio(t)
 			customer := server.CreateBusiness(func(settings *business.Business) { settings.Currency = currency }).CreateCustomer()
 
 			customer.PayOrder(holdSession(customer, JSON{"price": api.Money{Amount: 1050, Currency: currency}}))

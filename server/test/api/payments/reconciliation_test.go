@@ -48,7 +48,8 @@ func payWithTimeout(customer *apitest.Customer, orderID uuid.UUID) api.Order {
 }
 
 func TestTimeoutLeavesTheOrderPending(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	pending := payWithTimeout(customer, holdSession(customer))
 
@@ -57,7 +58,8 @@ func TestTimeoutLeavesTheOrderPending(t *testing.T) {
 }
 
 func TestReadingTheOrderAfterATimeoutCompletesIt(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	pending := payWithTimeout(customer, holdSession(customer))
 
@@ -65,7 +67,8 @@ func TestReadingTheOrderAfterATimeoutCompletesIt(t *testing.T) {
 }
 
 func TestChargeSurvivesACrashBeforeTheOrderIsUpdated(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	hold := customer.CreateHold(studio.CreateSession().ID)
 	body := customer.PreparePayment(*hold.OrderID, customer.NewCard(fakegateway.ApprovedVisa))
 	crashingClient := customer.WithInstance(server.StartInstance(crashAfterCharge))
@@ -80,7 +83,8 @@ func TestChargeSurvivesACrashBeforeTheOrderIsUpdated(t *testing.T) {
 }
 
 func TestPayWhileAnAttemptIsProcessingStartsNoOther(t *testing.T) {
-	server, _, customer := setUp(t, dropConfirmRequests)
+	t.Parallel()
+	server, _, customer := startStudio(t, dropConfirmRequests)
 	orderID := holdSession(customer)
 	payWithTimeout(customer, orderID)
 
@@ -90,7 +94,8 @@ func TestPayWhileAnAttemptIsProcessingStartsNoOther(t *testing.T) {
 }
 
 func TestAttemptThatIsUnconfirmedAfterAMinuteHasFailed(t *testing.T) {
-	server, _, customer := setUp(t, dropConfirmRequests)
+	t.Parallel()
+	server, _, customer := startStudio(t, dropConfirmRequests)
 	pending := payWithTimeout(customer, holdSession(customer))
 
 	server.AdvanceClock(time.Minute)
@@ -99,7 +104,8 @@ func TestAttemptThatIsUnconfirmedAfterAMinuteHasFailed(t *testing.T) {
 }
 
 func TestAttemptStaysOpenWhileTheGatewayIsDown(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	pending := payWithTimeout(customer, holdSession(customer))
 	server.Fakes.Gateway.SetUnavailable(true)
 
@@ -109,7 +115,8 @@ func TestAttemptStaysOpenWhileTheGatewayIsDown(t *testing.T) {
 }
 
 func TestPayCanBeRetriedAtOnceAfterAGatewayOutage(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 	server.Fakes.Gateway.SetUnavailable(true)
 	customer.TryPayOrder(orderID, customer.NewCard(fakegateway.ApprovedVisa)).

@@ -18,7 +18,8 @@ import (
 )
 
 func TestRefundReturnsEachPartToItsSource(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 5)
 	voucher := studio.IssueVoucher(500, JSON{"customerId": customer.CustomerID})
 	studio.AddCredit(customer, 400)
@@ -33,7 +34,8 @@ func TestRefundReturnsEachPartToItsSource(t *testing.T) {
 }
 
 func TestReceiptListsItsRefunds(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 5)
 	hold := customer.CreateHold(studio.CreateSession().ID, api.Companion{Name: "Sam Reed"})
 	customer.PayOrder(*hold.OrderID)
@@ -49,7 +51,8 @@ func TestReceiptListsItsRefunds(t *testing.T) {
 }
 
 func TestCardRefundIsRetriedUntilTheGatewayRecovers(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	paid := customer.PayOrder(holdSession(customer))
 	server.Fakes.Gateway.SetUnavailable(true)
 	customer.CancelBooking(*paid.BookingID)
@@ -69,7 +72,8 @@ func (g unansweringGateway) Refund(ctx context.Context, refundID uuid.UUID, para
 }
 
 func TestPartialRefundThatIsRetriedReturnsTheMoneyOnce(t *testing.T) {
-	server, studio, booker := setUp(t, func(dependencies *app.Dependencies, _ *httpapi.Options) {
+	t.Parallel()
+	server, studio, booker := startStudio(t, func(dependencies *app.Dependencies, _ *httpapi.Options) {
 		dependencies.PaymentGateway = unansweringGateway{dependencies.PaymentGateway}
 	})
 	guest := studio.CreateCustomer()
@@ -83,7 +87,8 @@ func TestPartialRefundThatIsRetriedReturnsTheMoneyOnce(t *testing.T) {
 }
 
 func TestBusinessCancellationLeavesARestoredPackValidForFourteenDays(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	pack := studio.IssuePack(customer, 5, JSON{"validTo": apitest.StartTime.Add(3 * day)})
 	paid := customer.PayOrder(holdSession(customer))
 
@@ -93,7 +98,8 @@ func TestBusinessCancellationLeavesARestoredPackValidForFourteenDays(t *testing.
 }
 
 func TestBusinessCancellationDoesNotShortenAPack(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	pack := studio.IssuePack(customer, 5, JSON{"validTo": apitest.StartTime.Add(30 * day)})
 	paid := customer.PayOrder(holdSession(customer))
 
@@ -103,7 +109,8 @@ func TestBusinessCancellationDoesNotShortenAPack(t *testing.T) {
 }
 
 func TestUserCancellationDoesNotExtendAnUnexpiredVoucher(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	voucher := studio.IssueVoucher(1500, JSON{"validTo": apitest.StartTime.Add(time.Hour)})
 	paid := customer.PayOrder(holdSession(customer), useVoucher(voucher))
 
@@ -113,7 +120,8 @@ func TestUserCancellationDoesNotExtendAnUnexpiredVoucher(t *testing.T) {
 }
 
 func TestUserCancellationLeavesAnExpiredVoucherValidForFourteenDays(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	voucher := studio.IssueVoucher(1500, JSON{"validTo": apitest.StartTime.Add(time.Hour)})
 	paid := customer.PayOrder(holdSession(customer), useVoucher(voucher))
 	server.AdvanceClock(time.Hour)

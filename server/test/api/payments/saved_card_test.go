@@ -22,7 +22,8 @@ func payAndSaveCard(customer *apitest.Customer, number string, cardOverrides ...
 var expiresThisMonth = JSON{"expMonth": 3, "expYear": 2027}
 
 func TestSavedCardIsListedWithoutItsToken(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	card := payAndSaveCard(customer, fakegateway.ApprovedVisa)
 
@@ -33,7 +34,8 @@ func TestSavedCardIsListedWithoutItsToken(t *testing.T) {
 }
 
 func TestSavedCardPaysAtAnotherBusiness(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	card := payAndSaveCard(customer, fakegateway.ApprovedMastercard)
 	clubCustomer := server.CreateBusiness().LinkUser(customer.User)
 
@@ -43,7 +45,8 @@ func TestSavedCardPaysAtAnotherBusiness(t *testing.T) {
 }
 
 func TestCardIsNotSavedUnlessAsked(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	customer.PayOrder(holdSession(customer))
 
@@ -51,7 +54,8 @@ func TestCardIsNotSavedUnlessAsked(t *testing.T) {
 }
 
 func TestDeclinedCardIsNotSaved(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 
 	customer.TryPayOrder(holdSession(customer), customer.NewCard(fakegateway.DeclinedCard), saveCard).
 		RequireStatus(http.StatusPaymentRequired)
@@ -60,7 +64,8 @@ func TestDeclinedCardIsNotSaved(t *testing.T) {
 }
 
 func TestCardIsSavedWhenTheWorkerSettlesItsChallenge(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	customer.AnswerChallenge(startChallenge(customer, holdSession(customer), saveCard), "approve")
 
 	server.RunDueJobs()
@@ -69,7 +74,8 @@ func TestCardIsSavedWhenTheWorkerSettlesItsChallenge(t *testing.T) {
 }
 
 func TestSavingACardAgainKeepsOneWithTheNewExpiry(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	expected := payAndSaveCard(customer, fakegateway.ApprovedVisa)
 	expected.ExpYear = 2033
 
@@ -81,7 +87,8 @@ func TestSavingACardAgainKeepsOneWithTheNewExpiry(t *testing.T) {
 }
 
 func TestMostRecentlyUsedCardIsListedFirst(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	visa := payAndSaveCard(customer, fakegateway.ApprovedVisa)
 	payAndSaveCard(customer, fakegateway.ApprovedMastercard)
 
@@ -91,7 +98,8 @@ func TestMostRecentlyUsedCardIsListedFirst(t *testing.T) {
 }
 
 func TestExpiredCardIsListedLast(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	payAndSaveCard(customer, fakegateway.ApprovedVisa)
 	payAndSaveCard(customer, fakegateway.ApprovedMastercard, expiresThisMonth)
 
@@ -103,7 +111,8 @@ func TestExpiredCardIsListedLast(t *testing.T) {
 }
 
 func TestExpiredCardIsDeclined(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	card := payAndSaveCard(customer, fakegateway.ApprovedVisa, expiresThisMonth)
 	server.Clock.Advance(31 * day)
 
@@ -113,14 +122,16 @@ func TestExpiredCardIsDeclined(t *testing.T) {
 }
 
 func TestPayWithAnotherUsersCardIsForbidden(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	card := payAndSaveCard(studio.CreateCustomer(), fakegateway.ApprovedVisa)
 
 	customer.TryPayOrder(holdSession(customer), JSON{"savedCardId": card.ID}).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestDeletedCardIsAlsoDeletedAtTheGateway(t *testing.T) {
-	server, _, customer := setUp(t)
+	t.Parallel()
+	server, _, customer := startStudio(t)
 	card := payAndSaveCard(customer, fakegateway.ApprovedVisa)
 
 	customer.Delete("/cards/" + card.ID.String()).RequireStatus(http.StatusNoContent)
@@ -131,7 +142,8 @@ func TestDeletedCardIsAlsoDeletedAtTheGateway(t *testing.T) {
 }
 
 func TestDeletingAnotherUsersCardIsForbidden(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	card := payAndSaveCard(studio.CreateCustomer(), fakegateway.ApprovedVisa)
 
 	customer.Delete("/cards/"+card.ID.String()).RequireError(http.StatusForbidden, "forbidden")

@@ -27,7 +27,8 @@ func TestStatementCountOfAListDoesNotGrowWithItsRows(t *testing.T) {
 	for _, path := range paths {
 		t.Run(path, func(t *testing.T) {
 			var counter apitest.StatementCounter
-			_, studio, customer := setUp(t, counter.Attach)
+			t.Parallel()
+			_, studio, customer := startStudio(t, counter.Attach)
 			client := customer.Client
 			if strings.HasPrefix(path, "/staff/") {
 				client = studio.Client

@@ -23,7 +23,8 @@ func quoteWithVoucher(customer *apitest.Customer, orderID uuid.UUID, code string
 }
 
 func TestAddedVoucherBelongsToTheUser(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	voucher := studio.IssueVoucher(2000)
 
 	addVoucher(customer, *voucher.Code).RequireStatus(http.StatusOK)
@@ -32,7 +33,8 @@ func TestAddedVoucherBelongsToTheUser(t *testing.T) {
 }
 
 func TestVoucherCodeIgnoresCaseSpacesAndHyphens(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	voucher := studio.IssueVoucher(2000, JSON{"code": "SPRING-2027"})
 
 	added := apitest.Decode[api.Entitlement](addVoucher(customer, " spring 20-27 "), http.StatusOK)
@@ -41,7 +43,8 @@ func TestVoucherCodeIgnoresCaseSpacesAndHyphens(t *testing.T) {
 }
 
 func TestAddingAVoucherAgainChangesNothing(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	code := *studio.IssueVoucher(2000).Code
 	expected := apitest.Decode[api.Entitlement](addVoucher(customer, code), http.StatusOK)
 
@@ -70,7 +73,8 @@ func TestUnusableVoucherIsRefusedWithItsReason(t *testing.T) {
 	}
 	for expected, issueVoucher := range cases {
 		t.Run(expected, func(t *testing.T) {
-			_, studio, customer := setUp(t)
+			t.Parallel()
+			_, studio, customer := startStudio(t)
 			code := *issueVoucher(studio).Code
 
 			assert.Equal(t, expected, getVoucherProblem(addVoucher(customer, code)))
@@ -81,14 +85,16 @@ func TestUnusableVoucherIsRefusedWithItsReason(t *testing.T) {
 }
 
 func TestBlankVoucherCodeIsUnknown(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	studio.IssuePack(customer, 5)
 
 	assert.Equal(t, "unknown", getVoucherProblem(addVoucher(customer, " - ")))
 }
 
 func TestRevokedVoucherCannotPay(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	voucher := studio.IssueVoucher(2000)
 	orderID := holdSession(customer)
 	body := customer.PreparePayment(orderID, useVoucher(voucher))
@@ -99,14 +105,16 @@ func TestRevokedVoucherCannotPay(t *testing.T) {
 }
 
 func TestVoucherForTreatmentsDoesNotPayForAClass(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	voucher := studio.IssueVoucher(2000, JSON{"categories": []string{"treatment"}})
 
 	assert.Equal(t, "not_applicable", getVoucherProblem(quoteWithVoucher(customer, holdSession(customer), *voucher.Code)))
 }
 
 func TestTenWrongCodesBlockEvenARightOne(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	guessVoucherCodes(customer, 10)
 
 	response := addVoucher(customer, *studio.IssueVoucher(2000).Code)
@@ -116,7 +124,8 @@ func TestTenWrongCodesBlockEvenARightOne(t *testing.T) {
 }
 
 func TestWrongCodesInCheckoutCountTowardsTheLimit(t *testing.T) {
-	_, _, customer := setUp(t)
+	t.Parallel()
+	_, _, customer := startStudio(t)
 	orderID := holdSession(customer)
 	guessVoucherCodes(customer, 8)
 
@@ -127,7 +136,8 @@ func TestWrongCodesInCheckoutCountTowardsTheLimit(t *testing.T) {
 }
 
 func TestWrongCodeLimitEndsAfterFifteenMinutes(t *testing.T) {
-	server, studio, customer := setUp(t)
+	t.Parallel()
+	server, studio, customer := startStudio(t)
 	guessVoucherCodes(customer, 10)
 
 	server.Clock.Advance(15 * time.Minute)
@@ -136,7 +146,8 @@ func TestWrongCodeLimitEndsAfterFifteenMinutes(t *testing.T) {
 }
 
 func TestWrongCodeLimitDoesNotBlockAVoucherInTheWallet(t *testing.T) {
-	_, studio, customer := setUp(t)
+	t.Parallel()
+	_, studio, customer := startStudio(t)
 	voucher := studio.IssueVoucher(2000, JSON{"customerId": customer.CustomerID})
 	guessVoucherCodes(customer, 10)
 
@@ -144,7 +155,8 @@ func TestWrongCodeLimitDoesNotBlockAVoucherInTheWallet(t *testing.T) {
 }
 
 func TestVoucherCodeIsUniqueWithinABusiness(t *testing.T) {
-	_, studio, _ := setUp(t)
+	t.Parallel()
+	_, studio, _ := startStudio(t)
 	studio.IssueVoucher(2000, JSON{"code": "SPRING-2027"})
 
 	response := studio.Post("/staff/entitlements",

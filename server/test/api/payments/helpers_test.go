@@ -13,8 +13,6 @@ import (
 	"passfold/server/test/fakegateway"
 )
 
-type JSON = apitest.JSON
-
 const day = 24 * time.Hour
 
 var (
@@ -22,9 +20,9 @@ var (
 	saveCard    = JSON{"saveCard": true}
 )
 
-// setUp makes the test parallel, and starts a server with one business and one customer.
-func setUp(t *testing.T, options ...apitest.InstanceOption) (*apitest.Server, *apitest.Business, *apitest.Customer) {
-	t.Parallel()
+// startStudio starts a server with one business and one customer.
+func startStudio(t *testing.T, options ...apitest.InstanceOption) (*apitest.Server, *apitest.Business, *apitest.Customer) {
+	t.Helper()
 	server := apitest.NewServer(t, options...)
 	studio := server.CreateBusiness()
 	return server, studio, studio.CreateCustomer()

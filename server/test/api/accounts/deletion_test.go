@@ -1,4 +1,4 @@
-package visits_test
+package accounts_test
 
 import (
 	"net/http"
@@ -10,10 +10,6 @@ import (
 	"passfold/server/api"
 	"passfold/server/test/apitest"
 )
-
-func deleteAccount(customer *apitest.Customer) {
-	customer.Delete("/account").RequireStatus(http.StatusNoContent)
-}
 
 // listTablesContaining searches every column of every table for text.
 func listTablesContaining(t *testing.T, server *apitest.Server, text string) []string {
@@ -34,16 +30,17 @@ func listTablesContaining(t *testing.T, server *apitest.Server, text string) []s
 
 func TestDeletionLeavesNoPersonalDataInAnyTable(t *testing.T) {
 	t.Parallel()
-	studio, friend := startStudio(t)
+	studio := apitest.NewServer(t).CreateBusiness()
+	friend := studio.CreateCustomer()
 	customer := studio.CreateNamedCustomer("Zadie Quill", "zadie@example.com")
-	customer.Patch("/account", apitest.JSON{"phone": "07700 900123"}).RequireStatus(http.StatusOK)
+	customer.Patch("/account", JSON{"phone": "07700 900123"}).RequireStatus(http.StatusOK)
 	pushToken := customer.RegisterDevice()
 	customer.BookSession(studio.CreateSession().ID)
 	friend.BookSession(studio.CreateSession().ID, customer.ToSelfPayingCompanion())
-	customer.SignWaiver(studio.CreateWaiver(), kneeAnswers)
+	customer.SignWaiver(studio.CreateWaiver(), JSON{"answers": JSON{"injuries": "Left knee"}})
 	require.NotEmpty(t, listTablesContaining(t, studio.Server, "Left knee"))
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 	studio.Server.RunDueJobs()
 
 	for _, personalText := range []string{"Zadie Quill", "zadie@example.com", "07700 900123", "Left knee", pushToken} {
@@ -53,40 +50,44 @@ func TestDeletionLeavesNoPersonalDataInAnyTable(t *testing.T) {
 
 func TestDeletionRemovesSignatureImages(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
 	customer.SignWaiver(studio.CreateWaiver())
 	require.Len(t, studio.Server.ListFileKeys(), 1)
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	assert.Empty(t, studio.Server.ListFileKeys())
 }
 
 func TestDeletionRemovesSavedCards(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
-	customer.PayOrder(*customer.CreateHold(studio.CreateSession().ID).OrderID, apitest.JSON{"saveCard": true})
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
+	customer.PayOrder(*customer.CreateHold(studio.CreateSession().ID).OrderID, JSON{"saveCard": true})
 	require.Contains(t, listTablesContaining(t, studio.Server, customer.User.ID.String()), "saved_cards")
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	assert.NotContains(t, listTablesContaining(t, studio.Server, customer.User.ID.String()), "saved_cards")
 }
 
 func TestDeletionRevokesTokensOfOtherPhones(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
 	otherPhone := studio.Server.SignIn(customer.User.Email)
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	otherPhone.Get("/account").RequireError(http.StatusUnauthorized, "unauthenticated")
 }
 
 func TestDeletedEmailSignsInToEmptyAccount(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
-	deleteAccount(customer)
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
+	customer.DeleteAccount()
 
 	user := studio.Server.SignIn(customer.User.Email)
 
@@ -96,33 +97,36 @@ func TestDeletedEmailSignsInToEmptyAccount(t *testing.T) {
 
 func TestDeletionRefundsBookingBeforeCutoff(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
 	booking := customer.BookSession(studio.CreateSession().ID)
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	assert.EqualValues(t, 1500, studio.Server.ListIntents(*booking.OrderID)[0].RefundedAmount)
 }
 
 func TestDeletionRefundsNothingAfterCutoff(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
 	booking := customer.BookSession(studio.CreateSession().ID)
 	studio.Server.AdvanceClockTo(booking.CancelCutoffAt)
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	assert.Zero(t, studio.Server.ListIntents(*booking.OrderID)[0].RefundedAmount)
 }
 
 func TestDeletionFreesCapacityAtEveryBusiness(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
 	club := studio.Server.CreateBusiness()
 	booking := customer.BookSession(studio.CreateSession().ID)
 	hold := club.LinkUser(customer.User).CreateHold(club.CreateSession().ID)
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	assert.Equal(t, 10, studio.GetSession(booking.SessionID).RemainingCapacity)
 	assert.Equal(t, 10, club.GetSession(hold.SessionID).RemainingCapacity)
@@ -130,32 +134,36 @@ func TestDeletionFreesCapacityAtEveryBusiness(t *testing.T) {
 
 func TestDeletionLeavesOtherUsersParty(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
 	booking := studio.CreateCustomer().BookSession(studio.CreateSession().ID, customer.ToGuest())
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	assert.Equal(t, 1, studio.GetSession(booking.SessionID).BookedCount)
 }
 
 func TestDeletionLeavesWaitlist(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
-	session, nextCustomer := createFullSession(studio), studio.CreateCustomer()
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
+	session, nextCustomer := studio.CreateSession(JSON{"capacity": 1}), studio.CreateCustomer()
+	studio.CreateCustomer().BookSession(session.ID)
 	customer.JoinWaitlist(session.ID, 1)
 	nextEntry := nextCustomer.JoinWaitlist(session.ID, 1)
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	assert.Equal(t, 1, nextCustomer.GetWaitlistEntry(nextEntry.ID).Position)
 }
 
 func TestDeletionDeclinesPendingChargeRequest(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
 	studio.CreateChargeRequest(customer)
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	actual := apitest.Get[api.ChargeRequestList](studio, "/staff/charge-requests").Items[0]
 	assert.Equal(t, api.ChargeRequestStatusDeclined, actual.Status)
@@ -163,10 +171,11 @@ func TestDeletionDeclinesPendingChargeRequest(t *testing.T) {
 
 func TestDeletionKeepsLedgerEntriesWithoutCustomer(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
 	studio.AddCredit(customer, 2000)
 
-	deleteAccount(customer)
+	customer.DeleteAccount()
 
 	actual := apitest.Get[api.LedgerEntryList](studio, "/staff/ledger-entries").Items
 	require.Len(t, actual, 1)

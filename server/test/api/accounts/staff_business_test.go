@@ -1,4 +1,4 @@
-package platform_test
+package accounts_test
 
 import (
 	"net/http"
@@ -17,7 +17,7 @@ func TestBusinessUpdateStoresZeroAndKeepsOmittedFields(t *testing.T) {
 	t.Parallel()
 	studio := apitest.NewServer(t).CreateBusiness()
 
-	studio.Patch("/staff/business", apitest.JSON{"pointsPerCheckin": 0}).RequireStatus(http.StatusOK)
+	studio.Patch("/staff/business", JSON{"pointsPerCheckin": 0}).RequireStatus(http.StatusOK)
 
 	actual := apitest.Get[api.Business](studio, "/staff/business")
 	assert.Equal(t, 0, actual.PointsPerCheckin)
@@ -28,7 +28,7 @@ func TestSearchFindsBusinessByNewTown(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	server.CreateBusiness().Patch("/staff/business", apitest.JSON{"town": "Leeds"}).RequireStatus(http.StatusOK)
+	server.CreateBusiness().Patch("/staff/business", JSON{"town": "Leeds"}).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, []string{"Northside Studio"}, listBusinessNames(server.SignIn(userEmail), "/businesses?q=leeds"))
 }
@@ -38,7 +38,7 @@ func TestBusinessUpdateRefusesUnknownTimezone(t *testing.T) {
 	studio := apitest.NewServer(t).CreateBusiness()
 
 	for _, timezone := range []string{"Europe/Atlantis", "Local", ""} {
-		studio.Patch("/staff/business", apitest.JSON{"timezone": timezone}).RequireInvalidFields("timezone")
+		studio.Patch("/staff/business", JSON{"timezone": timezone}).RequireInvalidFields("timezone")
 	}
 }
 

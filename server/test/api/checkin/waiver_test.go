@@ -1,4 +1,4 @@
-package visits_test
+package checkin_test
 
 import (
 	"testing"
@@ -14,7 +14,7 @@ func TestRevisingWaiverPublishesNextVersion(t *testing.T) {
 	t.Parallel()
 	studio, customer := startStudio(t)
 
-	studio.ReviseWaiver(studio.CreateWaiver(), apitest.JSON{"body": "Bring water."})
+	studio.ReviseWaiver(studio.CreateWaiver(), JSON{"body": "Bring water."})
 
 	actual := apitest.Get[api.WaiverList](customer, "/waivers").Items
 	require.Len(t, actual, 1)
@@ -25,9 +25,9 @@ func TestRevisingWaiverPublishesNextVersion(t *testing.T) {
 func TestWaiverRefusesRepeatedFieldKey(t *testing.T) {
 	t.Parallel()
 	studio, _ := startStudio(t)
-	field := apitest.JSON{"key": "notes", "label": "Notes", "type": "text", "required": false}
+	field := JSON{"key": "notes", "label": "Notes", "type": "text", "required": false}
 
-	response := studio.Post("/staff/waivers", apitest.NewWaiverBody(apitest.JSON{"fields": []apitest.JSON{field, field}}))
+	response := studio.Post("/staff/waivers", apitest.NewWaiverBody(JSON{"fields": []JSON{field, field}}))
 
 	response.RequireInvalidFields("fields.1.key")
 }
@@ -35,9 +35,9 @@ func TestWaiverRefusesRepeatedFieldKey(t *testing.T) {
 func TestWaiverRefusesChoiceWithoutOptions(t *testing.T) {
 	t.Parallel()
 	studio, _ := startStudio(t)
-	field := apitest.JSON{"key": "level", "label": "Level", "type": "choice", "required": true}
+	field := JSON{"key": "level", "label": "Level", "type": "choice", "required": true}
 
-	response := studio.Post("/staff/waivers", apitest.NewWaiverBody(apitest.JSON{"fields": []apitest.JSON{field}}))
+	response := studio.Post("/staff/waivers", apitest.NewWaiverBody(JSON{"fields": []JSON{field}}))
 
 	response.RequireInvalidFields("fields.0.options")
 }
@@ -45,7 +45,7 @@ func TestWaiverRefusesChoiceWithoutOptions(t *testing.T) {
 func TestWaiverWithoutFieldsCanBeSigned(t *testing.T) {
 	t.Parallel()
 	studio, customer := startStudio(t)
-	waiver := studio.CreateWaiver(apitest.JSON{"fields": []apitest.JSON{}})
+	waiver := studio.CreateWaiver(JSON{"fields": []JSON{}})
 
 	assert.Equal(t, 1, customer.SignWaiver(waiver).Version)
 }
@@ -73,7 +73,7 @@ func TestWaiverListIgnoresOtherUsersSignatures(t *testing.T) {
 func TestRosterShowsWaiverStatusOfEachCompanion(t *testing.T) {
 	t.Parallel()
 	studio, booker := startStudio(t)
-	session, waiver := createSessionWithWaiver(studio)
+	session, waiver := studio.CreateSessionWithWaiver()
 	companion := studio.CreateCustomer()
 	booker.BookSession(session.ID, companion.ToGuest(), api.Companion{Name: "Jo Park"})
 

@@ -1,4 +1,4 @@
-package platform_test
+package middleware_test
 
 import (
 	"fmt"

@@ -1,4 +1,4 @@
-package visits_test
+package bookings_test
 
 import (
 	"testing"
@@ -13,7 +13,8 @@ import (
 
 func TestHomeHasEachUpcomingBookingInFull(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
+	studio := startStudio(t)
+	customer := studio.CreateCustomer()
 	booking := customer.BookSession(studio.CreateSession().ID)
 
 	actual := apitest.Get[api.Home](customer, "/home").UpcomingBookings
@@ -23,10 +24,11 @@ func TestHomeHasEachUpcomingBookingInFull(t *testing.T) {
 
 func TestHomeListsWaiverOfTwoBookingsOnce(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
-	session, waiver := createSessionWithWaiver(studio)
+	studio := startStudio(t)
+	customer := studio.CreateCustomer()
+	session, waiver := studio.CreateSessionWithWaiver()
 	customer.BookSession(session.ID)
-	customer.BookSession(studio.CreateSession(apitest.JSON{"waiverIds": session.WaiverIds}).ID)
+	customer.BookSession(studio.CreateSession(JSON{"waiverIds": session.WaiverIds}).ID)
 
 	actual := apitest.Get[api.Home](customer, "/home").UnsignedWaivers
 
@@ -35,7 +37,8 @@ func TestHomeListsWaiverOfTwoBookingsOnce(t *testing.T) {
 
 func TestHomeOmitsWaiverThatNoBookingRequires(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
+	studio := startStudio(t)
+	customer := studio.CreateCustomer()
 	studio.CreateWaiver()
 	customer.BookSession(studio.CreateSession().ID)
 
@@ -44,8 +47,9 @@ func TestHomeOmitsWaiverThatNoBookingRequires(t *testing.T) {
 
 func TestHomeOmitsSignedWaiver(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
-	session, waiver := createSessionWithWaiver(studio)
+	studio := startStudio(t)
+	customer := studio.CreateCustomer()
+	session, waiver := studio.CreateSessionWithWaiver()
 	customer.BookSession(session.ID)
 
 	customer.SignWaiver(waiver)
@@ -55,8 +59,9 @@ func TestHomeOmitsSignedWaiver(t *testing.T) {
 
 func TestHomeListsOnlyPendingChargeRequests(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
-	studio.CreateChargeRequest(customer, apitest.JSON{"expiresAt": apitest.StartTime.Add(time.Hour)})
+	studio := startStudio(t)
+	customer := studio.CreateCustomer()
+	studio.CreateChargeRequest(customer, JSON{"expiresAt": apitest.StartTime.Add(time.Hour)})
 	pending := studio.CreateChargeRequest(customer)
 	studio.Server.Clock.Advance(time.Hour)
 
@@ -68,8 +73,9 @@ func TestHomeListsOnlyPendingChargeRequests(t *testing.T) {
 
 func TestHomeListsWaitingEntry(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
-	entry := customer.JoinWaitlist(createFullSession(studio).ID, 1)
+	studio := startStudio(t)
+	customer := studio.CreateCustomer()
+	entry := customer.JoinWaitlist(createFullSession(studio, 1).ID, 1)
 
 	assert.Equal(t, []api.WaitlistEntry{entry}, apitest.Get[api.Home](customer, "/home").WaitlistEntries)
 }

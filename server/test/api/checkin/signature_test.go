@@ -1,4 +1,4 @@
-package visits_test
+package checkin_test
 
 import (
 	"bytes"
@@ -13,7 +13,7 @@ import (
 	"passfold/server/test/apitest"
 )
 
-var kneeAnswers = apitest.JSON{"answers": apitest.JSON{"injuries": "Left knee"}}
+var kneeAnswers = JSON{"answers": JSON{"injuries": "Left knee"}}
 
 func getSignaturePath(waiver api.Waiver) string {
 	return "/waivers/" + waiver.ID.String() + "/signature"
@@ -24,7 +24,7 @@ func TestUserReadsBackAnswersAndImage(t *testing.T) {
 	studio, customer := startStudio(t)
 	waiver, image := studio.CreateWaiver(), customer.NewPNG(300, 120)
 
-	customer.SignWaiver(waiver, kneeAnswers, apitest.JSON{"signaturePng": image})
+	customer.SignWaiver(waiver, kneeAnswers, JSON{"signaturePng": image})
 
 	actual := apitest.Get[api.WaiverSignature](customer, getSignaturePath(waiver))
 	assert.Equal(t, api.WaiverAnswers{"injuries": "Left knee"}, actual.Answers)
@@ -34,10 +34,10 @@ func TestUserReadsBackAnswersAndImage(t *testing.T) {
 func TestSignatureKeepsTextOfItsVersion(t *testing.T) {
 	t.Parallel()
 	studio, customer := startStudio(t)
-	waiver := studio.CreateWaiver(apitest.JSON{"body": "First text."})
+	waiver := studio.CreateWaiver(JSON{"body": "First text."})
 	customer.SignWaiver(waiver)
 
-	studio.ReviseWaiver(waiver, apitest.JSON{"body": "Second text."})
+	studio.ReviseWaiver(waiver, JSON{"body": "Second text."})
 
 	assert.Equal(t, "First text.", apitest.Get[api.WaiverSignature](customer, getSignaturePath(waiver)).Content.Body)
 }
@@ -90,11 +90,11 @@ func TestSigningOutdatedVersionIsRefused(t *testing.T) {
 func TestSigningNamesEveryInvalidField(t *testing.T) {
 	t.Parallel()
 	studio, customer := startStudio(t)
-	field := apitest.JSON{"key": "contact", "label": "Emergency contact", "type": "text", "required": true}
-	waiver := studio.CreateWaiver(apitest.JSON{"fields": []apitest.JSON{field}})
+	field := JSON{"key": "contact", "label": "Emergency contact", "type": "text", "required": true}
+	waiver := studio.CreateWaiver(JSON{"fields": []JSON{field}})
 
-	response := customer.TrySignWaiver(waiver, apitest.JSON{
-		"answers":      apitest.JSON{"contact": "  ", "shoeSize": "9"},
+	response := customer.TrySignWaiver(waiver, JSON{
+		"answers":      JSON{"contact": "  ", "shoeSize": "9"},
 		"signaturePng": "",
 	})
 
@@ -118,7 +118,7 @@ func TestSigningRefusesInvalidImage(t *testing.T) {
 	}
 
 	for name, test := range tests {
-		response := customer.TrySignWaiver(waiver, apitest.JSON{"signaturePng": test.image})
+		response := customer.TrySignWaiver(waiver, JSON{"signaturePng": test.image})
 
 		assert.Equal(t, test.expected, response.RequireError(http.StatusBadRequest, "invalid_request")["signaturePng"], name)
 	}
@@ -138,9 +138,9 @@ func TestSigningDuringStorageOutageStoresNothing(t *testing.T) {
 func TestSigningSharesProfileWithBusiness(t *testing.T) {
 	t.Parallel()
 	studio := apitest.NewServer(t).CreateBusiness()
-	studio.Post("/staff/customers", apitest.JSON{"email": "alex@example.com", "name": "A. R."}).RequireStatus(http.StatusCreated)
+	studio.Post("/staff/customers", JSON{"email": "alex@example.com", "name": "A. R."}).RequireStatus(http.StatusCreated)
 	user := studio.Server.SignIn("alex@example.com")
-	user.Patch("/account", apitest.JSON{"name": "Alex Reid"}).RequireStatus(http.StatusOK)
+	user.Patch("/account", JSON{"name": "Alex Reid"}).RequireStatus(http.StatusOK)
 
 	user.WithBusiness(studio).SignWaiver(studio.CreateWaiver())
 

@@ -1,4 +1,4 @@
-package platform_test
+package accounts_test
 
 import (
 	"net/http"
@@ -28,7 +28,7 @@ func unlinkCustomer(customer *apitest.Customer) {
 }
 
 func bookSessionStartingIn(customer *apitest.Customer, delay time.Duration) api.Booking {
-	return customer.BookSession(customer.Business.CreateSession(apitest.JSON{"startsAt": apitest.StartTime.Add(delay)}).ID)
+	return customer.BookSession(customer.Business.CreateSession(JSON{"startsAt": apitest.StartTime.Add(delay)}).ID)
 }
 
 func listBusinessNames(user *apitest.User, path string) []string {

@@ -1,4 +1,4 @@
-package platform_test
+package accounts_test
 
 import (
 	"fmt"
@@ -15,7 +15,7 @@ import (
 
 // addCustomer adds a customer named "A. Lovelace" as staff.
 func addCustomer(studio *apitest.Business, email string) api.Customer {
-	response := studio.Post("/staff/customers", apitest.JSON{"email": email, "name": "A. Lovelace"})
+	response := studio.Post("/staff/customers", JSON{"email": email, "name": "A. Lovelace"})
 	return apitest.Decode[api.Customer](response, http.StatusCreated)
 }
 
@@ -25,7 +25,7 @@ func listCustomers(studio *apitest.Business) []api.Customer {
 
 func signInWithProfile(server *apitest.Server) *apitest.User {
 	user := server.SignIn(userEmail)
-	updateAccount(user, apitest.JSON{"name": "Ada King", "phone": "07700 900123"})
+	updateAccount(user, JSON{"name": "Ada King", "phone": "07700 900123"})
 	return user
 }
 
@@ -53,7 +53,7 @@ func TestAddingExistingCustomerUpdatesThatCustomer(t *testing.T) {
 	studio := apitest.NewServer(t).CreateBusiness()
 	existing := addCustomer(studio, userEmail)
 
-	response := studio.Post("/staff/customers", apitest.JSON{"email": userEmail, "name": "Ada", "memberTier": "Gold"})
+	response := studio.Post("/staff/customers", JSON{"email": userEmail, "name": "Ada", "memberTier": "Gold"})
 
 	actual := apitest.Decode[api.Customer](response, http.StatusOK)
 	assert.Equal(t, existing.CustomerID, actual.CustomerID)
@@ -102,7 +102,7 @@ func TestStaffCannotRestoreBusinessThatUserRemoved(t *testing.T) {
 	customer := studio.CreateCustomer()
 	unlinkCustomer(customer)
 
-	studio.Post("/staff/customers", apitest.JSON{"email": customer.User.Email, "name": "Ada"}).RequireStatus(http.StatusOK)
+	studio.Post("/staff/customers", JSON{"email": customer.User.Email, "name": "Ada"}).RequireStatus(http.StatusOK)
 
 	assert.Empty(t, listBusinessNames(customer.User, "/businesses"))
 }

@@ -1,4 +1,4 @@
-package visits_test
+package checkin_test
 
 import (
 	"net/http"
@@ -55,7 +55,7 @@ func TestCheckinOutsideWindowIsRefusedWithItsOpeningTime(t *testing.T) {
 func TestCheckinNamesUnsignedWaivers(t *testing.T) {
 	t.Parallel()
 	studio, customer := startStudio(t)
-	session, waiver := createSessionWithWaiver(studio)
+	session, waiver := studio.CreateSessionWithWaiver()
 	booking := bookAndOpenWindow(customer, session)
 
 	details := tryCheckIn(customer, booking.ID).RequireError(http.StatusConflict, "waiver_unsigned")
@@ -66,7 +66,7 @@ func TestCheckinNamesUnsignedWaivers(t *testing.T) {
 func TestCheckinNeedsOnlyBookersSignature(t *testing.T) {
 	t.Parallel()
 	studio, customer := startStudio(t)
-	session, waiver := createSessionWithWaiver(studio)
+	session, waiver := studio.CreateSessionWithWaiver()
 	booking := bookAndOpenWindow(customer, session, studio.CreateCustomer().ToGuest())
 
 	customer.SignWaiver(waiver)
@@ -77,7 +77,7 @@ func TestCheckinNeedsOnlyBookersSignature(t *testing.T) {
 func TestCheckinNeedsSignatureOfRevisedWaiver(t *testing.T) {
 	t.Parallel()
 	studio, customer := startStudio(t)
-	session, waiver := createSessionWithWaiver(studio)
+	session, waiver := studio.CreateSessionWithWaiver()
 	booking := bookAndOpenWindow(customer, session)
 	customer.SignWaiver(waiver)
 
@@ -121,7 +121,7 @@ func TestCompanionCannotUseSelfCheckin(t *testing.T) {
 func TestCheckinOfHoldIsRefused(t *testing.T) {
 	t.Parallel()
 	studio, customer := startStudio(t)
-	hold := customer.CreateHold(studio.CreateSession(apitest.JSON{"startsAt": apitest.StartTime.Add(20 * time.Minute)}).ID)
+	hold := customer.CreateHold(studio.CreateSession(JSON{"startsAt": apitest.StartTime.Add(20 * time.Minute)}).ID)
 
 	tryCheckIn(customer, hold.ID).RequireError(http.StatusConflict, "invalid_state")
 }
@@ -132,7 +132,7 @@ func TestDeskAcceptsCodeInLowerCaseWithSpacesAndHyphens(t *testing.T) {
 	booking := bookAndOpenWindow(customer, studio.CreateSession())
 	code := strings.ToLower(*booking.CheckinCode)
 
-	studio.Post("/staff/checkin", apitest.JSON{"code": code[:4] + " - " + code[4:]}).RequireStatus(http.StatusOK)
+	studio.Post("/staff/checkin", JSON{"code": code[:4] + " - " + code[4:]}).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, api.BookingStatusCheckedIn, customer.GetBooking(booking.ID).Status)
 }
@@ -140,10 +140,10 @@ func TestDeskAcceptsCodeInLowerCaseWithSpacesAndHyphens(t *testing.T) {
 func TestDeskRefusesUnsignedWaiver(t *testing.T) {
 	t.Parallel()
 	studio, customer := startStudio(t)
-	session, _ := createSessionWithWaiver(studio)
+	session, _ := studio.CreateSessionWithWaiver()
 	booking := bookAndOpenWindow(customer, session)
 
-	studio.Post("/staff/checkin", apitest.JSON{"code": booking.CheckinCode}).RequireError(http.StatusConflict, "waiver_unsigned")
+	studio.Post("/staff/checkin", JSON{"code": booking.CheckinCode}).RequireError(http.StatusConflict, "waiver_unsigned")
 }
 
 func TestDeskRefusesCodeOfCancelledBooking(t *testing.T) {
@@ -152,7 +152,7 @@ func TestDeskRefusesCodeOfCancelledBooking(t *testing.T) {
 	booking := customer.BookSession(studio.CreateSession().ID)
 	customer.CancelBooking(booking.ID)
 
-	studio.Post("/staff/checkin", apitest.JSON{"code": booking.CheckinCode}).RequireError(http.StatusConflict, "booking_cancelled")
+	studio.Post("/staff/checkin", JSON{"code": booking.CheckinCode}).RequireError(http.StatusConflict, "booking_cancelled")
 }
 
 func TestDeskDoesNotFindCodeOfOtherBusiness(t *testing.T) {
@@ -160,7 +160,7 @@ func TestDeskDoesNotFindCodeOfOtherBusiness(t *testing.T) {
 	studio, customer := startStudio(t)
 	booking := bookAndOpenWindow(customer, studio.CreateSession())
 
-	response := studio.Server.CreateBusiness().Post("/staff/checkin", apitest.JSON{"code": booking.CheckinCode})
+	response := studio.Server.CreateBusiness().Post("/staff/checkin", JSON{"code": booking.CheckinCode})
 
 	response.RequireError(http.StatusNotFound, "not_found")
 }

@@ -1,4 +1,4 @@
-package platform_test
+package middleware_test
 
 import (
 	"net/http"
@@ -17,9 +17,9 @@ func TestInvalidRequestNamesEachField(t *testing.T) {
 	t.Parallel()
 	customer := apitest.NewServer(t).CreateBusiness().CreateCustomer()
 
-	response := customer.Post("/bookings", apitest.JSON{
+	response := customer.Post("/bookings", JSON{
 		"sessionId":  "not-a-uuid",
-		"companions": []apitest.JSON{{"name": strings.Repeat("a", 121)}},
+		"companions": []JSON{{"name": strings.Repeat("a", 121)}},
 		"partySize":  2,
 	})
 
@@ -30,7 +30,7 @@ func TestInvalidRequestDoesNotQuoteValue(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).SignIn(userEmail)
 
-	response := user.Patch("/account", apitest.JSON{"name": strings.Repeat("private ", 20)})
+	response := user.Patch("/account", JSON{"name": strings.Repeat("private ", 20)})
 
 	response.RequireInvalidFields("name")
 	assert.NotContains(t, string(response.Body), "private")
@@ -60,14 +60,14 @@ func TestTextWithNullCharacterIsRefused(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).SignIn(userEmail)
 
-	user.Patch("/account", apitest.JSON{"name": "Ada\x00"}).RequireInvalidFields("name")
+	user.Patch("/account", JSON{"name": "Ada\x00"}).RequireInvalidFields("name")
 }
 
 func TestBodyOverLimitIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	postCodeRequest(server, strings.Repeat("a", 64<<10)).RequireError(http.StatusRequestEntityTooLarge, "payload_too_large")
+	server.TryRequestSignInCode(strings.Repeat("a", 64<<10)).RequireError(http.StatusRequestEntityTooLarge, "payload_too_large")
 }
 
 func TestUnknownRouteIsNotFound(t *testing.T) {
@@ -149,9 +149,9 @@ func TestRateLimitCountsIPv6NetworkAsOneClient(t *testing.T) {
 func TestSignInRateLimitSpansEmails(t *testing.T) {
 	t.Parallel()
 	server := newRateLimitedServer(t)
-	requestCode(server, userEmail)
+	server.RequestSignInCode(userEmail)
 
-	postCodeRequest(server, "grace@example.com").RequireError(http.StatusTooManyRequests, "rate_limited")
+	server.TryRequestSignInCode("grace@example.com").RequireError(http.StatusTooManyRequests, "rate_limited")
 }
 
 func TestHealthChecksAreNotRateLimited(t *testing.T) {

@@ -1,4 +1,4 @@
-package platform_test
+package middleware_test
 
 import (
 	"log"
@@ -39,10 +39,10 @@ func TestLogsHoldNoCredentialsOrPersonalData(t *testing.T) {
 
 	logs := captureLogs(t, func() {
 		fixture = createRecords(t)
-		signInCode = requestCode(fixture.server, userEmail)
-		verifyCode(fixture.server, userEmail, signInCode).RequireStatus(http.StatusOK)
+		signInCode = fixture.server.RequestSignInCode(userEmail)
+		fixture.server.TryVerifySignInCode(userEmail, signInCode).RequireStatus(http.StatusOK)
 		fixture.studio.Get("/staff/customers?email=" + userEmail)
-		sendNotification(fixture.studio.CreateNamedCustomer("Ada", "ada@"+fakesmtp.RejectedDomain), changeNotice)
+		fixture.studio.CreateChargeRequest(fixture.studio.CreateNamedCustomer("Ada", "ada@"+fakesmtp.RejectedDomain))
 		for _, call := range excludeRevokingCalls(fixture.listCalls(t)) {
 			call.sendAs(fixture.getOwner(call))
 		}

@@ -1,8 +1,7 @@
-package platform_test
+package accounts_test
 
 import (
 	"net/http"
-	"regexp"
 	"testing"
 	"time"
 
@@ -17,26 +16,12 @@ import (
 
 const userEmail = "ada@example.com"
 
-// requestCode returns the code in the email that the request caused.
-func requestCode(server *apitest.Server, email string) string {
-	postCodeRequest(server, email).RequireStatus(http.StatusNoContent)
-	return regexp.MustCompile(`\d{6}`).FindString(server.Fakes.SMTP.ListEmails("")[0].Subject)
-}
-
-func postCodeRequest(server *apitest.Server, email string) *apitest.Response {
-	return server.Anonymous.Post("/auth/code", apitest.JSON{"email": email})
-}
-
-func verifyCode(server *apitest.Server, email, code string) *apitest.Response {
-	return server.Anonymous.Post("/auth/verify", apitest.JSON{"email": email, "code": code})
-}
-
 func TestEmailedCodeSignsInNewUserWithNoNameOrBusiness(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	code := requestCode(server, userEmail)
+	code := server.RequestSignInCode(userEmail)
 
-	session := apitest.Decode[api.AuthSession](verifyCode(server, userEmail, code), http.StatusOK)
+	session := apitest.Decode[api.AuthSession](server.TryVerifySignInCode(userEmail, code), http.StatusOK)
 
 	assert.Equal(t, userEmail, session.User.Email)
 	assert.Empty(t, session.User.Name)
@@ -47,7 +32,7 @@ func TestSignInEmailHasCodeInTextAndHTMLParts(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	code := requestCode(server, userEmail)
+	code := server.RequestSignInCode(userEmail)
 
 	email := server.ListEmails(userEmail)[0]
 	assert.Len(t, code, 6)
@@ -59,9 +44,9 @@ func TestSignInIgnoresCaseAndSpacesInEmail(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.SignIn(userEmail)
-	code := requestCode(server, " Ada@Example.com")
+	code := server.RequestSignInCode(" Ada@Example.com")
 
-	session := apitest.Decode[api.AuthSession](verifyCode(server, "ADA@example.COM ", code), http.StatusOK)
+	session := apitest.Decode[api.AuthSession](server.TryVerifySignInCode("ADA@example.COM ", code), http.StatusOK)
 
 	assert.Equal(t, user.ID, session.User.ID)
 }
@@ -69,16 +54,16 @@ func TestSignInIgnoresCaseAndSpacesInEmail(t *testing.T) {
 func TestSignInIgnoresSpacesInCode(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	code := requestCode(server, userEmail)
+	code := server.RequestSignInCode(userEmail)
 
-	verifyCode(server, userEmail, code[:3]+" "+code[3:]).RequireStatus(http.StatusOK)
+	server.TryVerifySignInCode(userEmail, code[:3]+" "+code[3:]).RequireStatus(http.StatusOK)
 }
 
 func TestCodeIsStoredAsBcryptHash(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	code := requestCode(server, userEmail)
+	code := server.RequestSignInCode(userEmail)
 
 	var storedHash string
 	require.NoError(t, server.App.DB.WithContext(t.Context()).Raw("SELECT code_hash FROM auth_codes").Scan(&storedHash).Error)
@@ -88,9 +73,9 @@ func TestCodeIsStoredAsBcryptHash(t *testing.T) {
 func TestCodeWorksOnce(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	code := requestCode(server, userEmail)
+	code := server.RequestSignInCode(userEmail)
 
-	responses := apitest.SendConcurrently(4, func(int) *apitest.Response { return verifyCode(server, userEmail, code) })
+	responses := apitest.SendConcurrently(4, func(int) *apitest.Response { return server.TryVerifySignInCode(userEmail, code) })
 
 	assert.Equal(t, map[int]int{200: 1, 401: 3}, apitest.CountStatuses(responses))
 }
@@ -98,41 +83,41 @@ func TestCodeWorksOnce(t *testing.T) {
 func TestCodeWorksUntilTenMinutesHavePassed(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	code := requestCode(server, userEmail)
+	code := server.RequestSignInCode(userEmail)
 
 	server.AdvanceClock(10*time.Minute - time.Second)
 
-	verifyCode(server, userEmail, code).RequireStatus(http.StatusOK)
+	server.TryVerifySignInCode(userEmail, code).RequireStatus(http.StatusOK)
 }
 
 func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	code := requestCode(server, userEmail)
+	code := server.RequestSignInCode(userEmail)
 
 	server.AdvanceClock(10 * time.Minute)
 
-	verifyCode(server, userEmail, code).RequireError(http.StatusUnauthorized, "invalid_auth_code")
+	server.TryVerifySignInCode(userEmail, code).RequireError(http.StatusUnauthorized, "invalid_auth_code")
 }
 
 func TestNewCodeReplacesPreviousCode(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	previousCode := requestCode(server, userEmail)
+	previousCode := server.RequestSignInCode(userEmail)
 	server.AdvanceClock(30 * time.Second)
 
-	newCode := requestCode(server, userEmail)
+	newCode := server.RequestSignInCode(userEmail)
 
-	verifyCode(server, userEmail, previousCode).RequireError(http.StatusUnauthorized, "invalid_auth_code")
-	verifyCode(server, userEmail, newCode).RequireStatus(http.StatusOK)
+	server.TryVerifySignInCode(userEmail, previousCode).RequireError(http.StatusUnauthorized, "invalid_auth_code")
+	server.TryVerifySignInCode(userEmail, newCode).RequireStatus(http.StatusOK)
 }
 
 func TestCodeDoesNotWorkForAnotherEmail(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	code := requestCode(server, userEmail)
+	code := server.RequestSignInCode(userEmail)
 
-	verifyCode(server, "grace@example.com", code).RequireError(http.StatusUnauthorized, "invalid_auth_code")
+	server.TryVerifySignInCode("grace@example.com", code).RequireError(http.StatusUnauthorized, "invalid_auth_code")
 }
 
 func TestSignInResponsesDoNotRevealWhetherAccountExists(t *testing.T) {
@@ -140,8 +125,8 @@ func TestSignInResponsesDoNotRevealWhetherAccountExists(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.SignIn(userEmail)
 
-	assert.Equal(t, postCodeRequest(server, userEmail).Status, postCodeRequest(server, "unknown@example.com").Status)
-	assert.Equal(t, verifyCode(server, userEmail, "0").Body, verifyCode(server, "unknown@example.com", "0").Body)
+	assert.Equal(t, server.TryRequestSignInCode(userEmail).Status, server.TryRequestSignInCode("unknown@example.com").Status)
+	assert.Equal(t, server.TryVerifySignInCode(userEmail, "0").Body, server.TryVerifySignInCode("unknown@example.com", "0").Body)
 }
 
 func TestCodeRequestRefusesMalformedEmail(t *testing.T) {
@@ -152,7 +137,7 @@ func TestCodeRequestRefusesMalformedEmail(t *testing.T) {
 		"", "ada", "ada@example", "ada@@example.com", "ada lovelace@example.com", "Ada <ada@example.com>",
 		"ada@example.com, grace@example.com", "ada@example.com\r\nBcc: grace@example.com", "ada@example..com",
 	} {
-		postCodeRequest(server, email).RequireInvalidFields("email")
+		server.TryRequestSignInCode(email).RequireInvalidFields("email")
 	}
 }
 
@@ -160,16 +145,16 @@ func TestCodeRequestReportsUndeliverableEmail(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	postCodeRequest(server, "ada@"+fakesmtp.RejectedDomain).RequireInvalidFields("email")
+	server.TryRequestSignInCode("ada@" + fakesmtp.RejectedDomain).RequireInvalidFields("email")
 }
 
 func TestCodeRequestCanBeRepeatedAtOnceAfterSMTPOutage(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.Fakes.SMTP.SetUnavailable(true)
-	postCodeRequest(server, userEmail).RequireError(http.StatusServiceUnavailable, "service_unavailable")
+	server.TryRequestSignInCode(userEmail).RequireError(http.StatusServiceUnavailable, "service_unavailable")
 
 	server.Fakes.SMTP.SetUnavailable(false)
 
-	postCodeRequest(server, userEmail).RequireStatus(http.StatusNoContent)
+	server.TryRequestSignInCode(userEmail).RequireStatus(http.StatusNoContent)
 }

@@ -1,4 +1,4 @@
-package platform_test
+package middleware_test
 
 import (
 	"net/http"
@@ -12,7 +12,7 @@ import (
 
 func postCreditWithKey(customer *apitest.Customer, key string, delta int) *apitest.Response {
 	return customer.Business.WithHeader("Idempotency-Key", key).Post("/staff/ledger-entries",
-		apitest.JSON{"customerId": customer.CustomerID, "kind": "credit", "delta": delta, "reason": "Goodwill"})
+		JSON{"customerId": customer.CustomerID, "kind": "credit", "delta": delta, "reason": "Goodwill"})
 }
 
 func TestRepeatWithSameKeyReturnsFirstResponse(t *testing.T) {
@@ -68,11 +68,11 @@ func TestAccountDeletionErasesStoredResponsesAboutCustomer(t *testing.T) {
 	server := apitest.NewServer(t)
 	studio := server.CreateBusiness()
 	for _, email := range []string{userEmail, "grace@example.com"} {
-		studio.WithHeader("Idempotency-Key", email).Post("/staff/customers", apitest.JSON{"email": email, "name": "Name"}).
+		studio.WithHeader("Idempotency-Key", email).Post("/staff/customers", JSON{"email": email, "name": "Name"}).
 			RequireStatus(http.StatusCreated)
 	}
 
-	server.SignIn(userEmail).Delete("/account").RequireStatus(http.StatusNoContent)
+	server.SignIn(userEmail).DeleteAccount()
 
 	var keys []string
 	require.NoError(t, server.App.DB.WithContext(t.Context()).Table("idempotency_keys").Pluck("key", &keys).Error)

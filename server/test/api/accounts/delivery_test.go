@@ -1,4 +1,4 @@
-package platform_test
+package accounts_test
 
 import (
 	"errors"
@@ -71,7 +71,7 @@ func TestEachToggleStopsPushAndEmailOfOnlyItsType(t *testing.T) {
 	for toggle, disabledType := range typesByToggle {
 		customer := studio.CreateCustomer()
 		pushToken := customer.RegisterDevice()
-		putPrefs(customer, apitest.JSON{toggle: false}).RequireStatus(http.StatusOK)
+		putPrefs(customer, JSON{toggle: false}).RequireStatus(http.StatusOK)
 
 		for _, messageType := range typesByToggle {
 			sendNotification(customer, notification.Message{Type: messageType, Title: string(messageType)})
@@ -111,7 +111,7 @@ func TestQueuedPushIsNotSentToNextUserOfPhone(t *testing.T) {
 	server, customer, pushToken := newCustomerWithDevice(t)
 	sendNotification(customer, changeNotice)
 
-	server.SignIn("grace@example.com").Post("/devices", apitest.JSON{"platform": "ios", "pushToken": pushToken}).
+	server.SignIn("grace@example.com").Post("/devices", JSON{"platform": "ios", "pushToken": pushToken}).
 		RequireStatus(http.StatusNoContent)
 
 	assert.Empty(t, server.ListPushMessages(pushToken))

@@ -1,4 +1,4 @@
-package platform_test
+package accounts_test
 
 import (
 	"context"

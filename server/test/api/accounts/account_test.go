@@ -1,4 +1,4 @@
-package platform_test
+package accounts_test
 
 import (
 	"net/http"
@@ -13,7 +13,7 @@ import (
 	"passfold/server/test/apitest"
 )
 
-func updateAccount(user *apitest.User, changes apitest.JSON) api.User {
+func updateAccount(user *apitest.User, changes JSON) api.User {
 	return apitest.Decode[api.User](user.Patch("/account", changes), http.StatusOK)
 }
 
@@ -63,10 +63,10 @@ func TestSignOutKeepsUsersOtherTokens(t *testing.T) {
 func TestProfileUpdateKeepsOmittedFields(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).SignIn(userEmail)
-	updateAccount(user, apitest.JSON{"name": "Ada Lovelace"})
-	updateAccount(user, apitest.JSON{"phone": "+44 (0)20 7946-0000"})
+	updateAccount(user, JSON{"name": "Ada Lovelace"})
+	updateAccount(user, JSON{"phone": "+44 (0)20 7946-0000"})
 
-	updateAccount(user, apitest.JSON{})
+	updateAccount(user, JSON{})
 
 	actual := apitest.Get[api.User](user, "/account")
 	assert.Equal(t, "Ada Lovelace", actual.Name)
@@ -77,22 +77,22 @@ func TestProfileUpdateCollapsesWhitespaceInName(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).SignIn(userEmail)
 
-	assert.Equal(t, "Zoë O'Neill", updateAccount(user, apitest.JSON{"name": "  Zoë \n O'Neill "}).Name)
+	assert.Equal(t, "Zoë O'Neill", updateAccount(user, JSON{"name": "  Zoë \n O'Neill "}).Name)
 }
 
 func TestEmptyPhoneRemovesNumber(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).SignIn(userEmail)
-	updateAccount(user, apitest.JSON{"phone": "07700 900123"})
+	updateAccount(user, JSON{"phone": "07700 900123"})
 
-	assert.Nil(t, updateAccount(user, apitest.JSON{"phone": ""}).Phone)
+	assert.Nil(t, updateAccount(user, JSON{"phone": ""}).Phone)
 }
 
 func TestProfileUpdateRefusesBlankName(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).SignIn(userEmail)
 
-	user.Patch("/account", apitest.JSON{"name": " \u00a0 "}).RequireInvalidFields("name")
+	user.Patch("/account", JSON{"name": " \u00a0 "}).RequireInvalidFields("name")
 }
 
 func TestProfileUpdateRefusesMalformedPhone(t *testing.T) {
@@ -100,6 +100,6 @@ func TestProfileUpdateRefusesMalformedPhone(t *testing.T) {
 	user := apitest.NewServer(t).SignIn(userEmail)
 
 	for _, phone := range []string{"call me", "123", "1234567890123456"} {
-		user.Patch("/account", apitest.JSON{"phone": phone}).RequireInvalidFields("phone")
+		user.Patch("/account", JSON{"phone": phone}).RequireInvalidFields("phone")
 	}
 }

@@ -1,7 +1,6 @@
-package visits_test
+package accounts_test
 
 import (
-	"net/http"
 	"testing"
 	"time"
 
@@ -18,8 +17,9 @@ func previewDeletion(customer *apitest.Customer) api.AccountDeletionPreview {
 
 func TestDeletionPreviewSaysWhichBookingsAreRefunded(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
-	customer.BookSession(studio.CreateSession(apitest.JSON{"startsAt": apitest.StartTime.Add(3 * time.Hour)}).ID)
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
+	customer.BookSession(studio.CreateSession(JSON{"startsAt": apitest.StartTime.Add(3 * time.Hour)}).ID)
 	customer.BookSession(studio.CreateSession().ID)
 
 	actual := previewDeletion(customer).Businesses[0].Bookings
@@ -31,17 +31,19 @@ func TestDeletionPreviewSaysWhichBookingsAreRefunded(t *testing.T) {
 
 func TestDeletionPreviewIncludesWalletOfRemovedBusiness(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
 	studio.AddCredit(customer, 2000)
-	customer.Delete("/businesses/" + studio.ID.String() + "/link").RequireStatus(http.StatusNoContent)
+	unlinkCustomer(customer)
 
 	assert.Equal(t, apitest.GBP(2000), previewDeletion(customer).Businesses[0].Wallet.CreditBalance)
 }
 
 func TestDeletionPreviewCountsSavedCards(t *testing.T) {
 	t.Parallel()
-	studio, customer := startStudio(t)
-	customer.PayOrder(*customer.CreateHold(studio.CreateSession().ID).OrderID, apitest.JSON{"saveCard": true})
+	studio := apitest.NewServer(t).CreateBusiness()
+	customer := studio.CreateCustomer()
+	customer.PayOrder(*customer.CreateHold(studio.CreateSession().ID).OrderID, JSON{"saveCard": true})
 
 	assert.Equal(t, 1, previewDeletion(customer).SavedCardCount)
 }

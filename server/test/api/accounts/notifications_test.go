@@ -1,4 +1,4 @@
-package platform_test
+package accounts_test
 
 import (
 	"context"
@@ -31,8 +31,8 @@ func getInbox(customer *apitest.Customer) api.NotificationList {
 	return apitest.Get[api.NotificationList](customer, "/notifications")
 }
 
-func putPrefs(customer *apitest.Customer, overrides apitest.JSON) *apitest.Response {
-	prefs := apitest.Get[apitest.JSON](customer, "/notification-prefs")
+func putPrefs(customer *apitest.Customer, overrides JSON) *apitest.Response {
+	prefs := apitest.Get[JSON](customer, "/notification-prefs")
 	maps.Copy(prefs, overrides)
 	return customer.Put("/notification-prefs", prefs)
 }
@@ -50,7 +50,7 @@ func TestPrefsDefaultToAllOnWithTwoHoursLeadTime(t *testing.T) {
 func TestPrefsUpdateReplacesStoredPrefs(t *testing.T) {
 	t.Parallel()
 	customer := apitest.NewServer(t).CreateBusiness().CreateCustomer()
-	putPrefs(customer, apitest.JSON{"reminderLeadHours": 1}).RequireStatus(http.StatusOK)
+	putPrefs(customer, JSON{"reminderLeadHours": 1}).RequireStatus(http.StatusOK)
 	expected := api.NotificationPrefs{Waitlist: true, ReminderLeadHours: 48}
 
 	customer.Put("/notification-prefs", expected).RequireStatus(http.StatusOK)
@@ -63,7 +63,7 @@ func TestPrefsRefuseLeadTimeOutOfRange(t *testing.T) {
 	customer := apitest.NewServer(t).CreateBusiness().CreateCustomer()
 
 	for _, leadHours := range []float64{0, 49, 1.5} {
-		putPrefs(customer, apitest.JSON{"reminderLeadHours": leadHours}).RequireInvalidFields("reminderLeadHours")
+		putPrefs(customer, JSON{"reminderLeadHours": leadHours}).RequireInvalidFields("reminderLeadHours")
 	}
 }
 
@@ -86,7 +86,7 @@ func TestInboxListsNotificationsOfAllBusinessesNewestFirst(t *testing.T) {
 func TestInboxKeepsNotificationOfDisabledType(t *testing.T) {
 	t.Parallel()
 	customer := apitest.NewServer(t).CreateBusiness().CreateCustomer()
-	putPrefs(customer, apitest.JSON{"changes": false}).RequireStatus(http.StatusOK)
+	putPrefs(customer, JSON{"changes": false}).RequireStatus(http.StatusOK)
 
 	sendNotification(customer, changeNotice)
 
