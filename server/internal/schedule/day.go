@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"passfold/server/internal/business"
 )
@@ -13,20 +14,37 @@ const listedDayCount = 366
 // Day is a calendar day in a business's time zone, with the categories of its sessions.
 type Day struct {
 	Date       time.Time
-	Categories []string `gorm:"serializer:json"`
+	Categories []string
 }
 
 // ListDays returns the days of the next year that have a bookable session, soonest first.
 func ListDays(db *gorm.DB, owner business.Business, now time.Time) ([]Day, error) {
-	var days []Day
+	// PostgreSQL gets the days' boundaries and not the zone's name, because its zones differ from Go's:
+	// it reads "CET" as a fixed offset, and may lack an alias such as "Asia/Calcutta".
+	year, month, today := owner.ToLocalTime(now).Date()
+	dayStarts := make([]time.Time, listedDayCount+1)
+	for offset := range dayStarts {
+		dayStarts[offset] = GetStartOfDay(owner, time.Date(year, month, today+offset, 0, 0, 0, 0, time.UTC))
+	}
+	boundaries := clause.Expr{SQL: "ARRAY[?]::timestamptz[]", Vars: []any{dayStarts}, WithoutParentheses: true}
+
+	var rows []struct {
+		DayOffset  int
+		Categories []string `gorm:"serializer:json"`
+	}
 	err := db.Raw(`
-		SELECT (starts_at AT TIME ZONE ?)::date AS date, json_agg(DISTINCT category) AS categories
+		SELECT width_bucket(starts_at, ?) - 1 AS day_offset, json_agg(DISTINCT category) AS categories
 		FROM sessions
 		WHERE business_id = ? AND status = 'open' AND starts_at > ? AND starts_at < ?
-		GROUP BY date
-		ORDER BY date`,
-		owner.Timezone, owner.ID, now, now.AddDate(0, 0, listedDayCount),
-	).Find(&days).Error
+		GROUP BY day_offset
+		ORDER BY day_offset`,
+		boundaries, owner.ID, now, dayStarts[listedDayCount],
+	).Find(&rows).Error
+
+	days := make([]Day, len(rows))
+	for index, row := range rows {
+		days[index] = Day{Date: dayStarts[row.DayOffset], Categories: row.Categories}
+	}
 	return days, err
 }
 
