@@ -7,6 +7,8 @@ import (
 	"errors"
 	"io"
 	"net/http"
+	"net/url"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -34,6 +36,7 @@ var maxBodyBytesByOperation = map[string]int64{
 func validateRequest(c *gin.Context) {
 	operation := getOperation(c)
 	problems := fieldProblems{}
+	removeEmptyQueryParameters(c.Request.URL, operation.Parameters)
 	validateParameters(c, operation.Parameters, problems)
 
 	if operation.RequestBody != nil {
@@ -48,6 +51,17 @@ func validateRequest(c *gin.Context) {
 	}
 	if len(problems) > 0 {
 		WriteError(c, apperror.NewInvalidFields(problems))
+	}
+}
+
+// removeEmptyQueryParameters makes "?category=" mean no category, except for a parameter with allowEmptyValue.
+func removeEmptyQueryParameters(requestURL *url.URL, parameters openapi3.Parameters) {
+	query := requestURL.Query()
+	for _, parameter := range parameters {
+		if name := parameter.Value.Name; !parameter.Value.AllowEmptyValue && slices.Equal(query[name], []string{""}) {
+			query.Del(name)
+			requestURL.RawQuery = query.Encode()
+		}
 	}
 }
 

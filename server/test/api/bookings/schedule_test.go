@@ -93,6 +93,16 @@ func TestScheduleDaysAreInTheBusinessTimeZone(t *testing.T) {
 	assert.JSONEq(t, `{"items": [{"date": "2027-03-02", "categories": ["class"]}]}`, string(response.Body))
 }
 
+func TestScheduleDaysFollowSummerTimeInAZoneThatIsAlsoAnAbbreviation(t *testing.T) {
+	t.Parallel()
+	studio := apitest.NewServer(t).CreateBusiness(func(settings *business.Business) { settings.Timezone = "CET" })
+	studio.CreateSession(JSON{"startsAt": time.Date(2027, time.July, 1, 22, 30, 0, 0, time.UTC)})
+
+	response := studio.CreateCustomer().Get("/schedule-days")
+
+	assert.JSONEq(t, `{"items": [{"date": "2027-07-02", "categories": ["class"]}]}`, string(response.Body))
+}
+
 func TestViewerWithoutEntitlementsSeesTheListPrice(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
@@ -168,4 +178,12 @@ func TestViewerSeesTheirWaitlistEntry(t *testing.T) {
 
 	assert.Equal(t, &entry.ID, viewer.WaitlistEntryID)
 	assert.Equal(t, new(api.WaitlistStatusWaiting), viewer.WaitlistStatus)
+}
+
+func TestScheduleTreatsEmptyParametersAsOmitted(t *testing.T) {
+	t.Parallel()
+	studio := startStudio(t)
+	session := studio.CreateSession(newStartsAtField(time.Hour))
+
+	assert.Equal(t, []uuid.UUID{session.ID}, listIDs(studio.CreateCustomer().Client, "/sessions?date=&category="))
 }
