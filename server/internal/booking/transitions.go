@@ -62,8 +62,10 @@ func (b *Booking) Cancel(reason CancellationReason) {
 	b.updatePaymentDeadline()
 }
 
-// Reschedule moves a confirmed booking to target, whose cutoff applies from then on.
+// Reschedule moves a paid booking to target, whose cutoff applies from then on. It clears a check-in
+// from before a time change, so that the party checks in to target.
 func (b *Booking) Reschedule(target schedule.Session, now time.Time) {
+	b.Status, b.CheckedInAt = StatusConfirmed, nil
 	b.ConfirmedTerms = target.Terms
 	b.RescheduledAt, b.TimeChangedAt = &now, nil
 	b.SetSession(target)

@@ -93,7 +93,12 @@ func lockPartyAndSessions(tx *gorm.DB, scope business.Scope, bookingID, targetID
 	if err := lockParty(tx, record); err != nil {
 		return err
 	}
-	return schedule.LockAll(tx, []uuid.UUID{record.SessionID, targetID})
+	// Another reschedule can commit while this one waits for the party's locks.
+	sourceID, err := booking.GetSessionID(tx, bookingID)
+	if err != nil {
+		return err
+	}
+	return schedule.LockAll(tx, []uuid.UUID{sourceID, targetID})
 }
 
 func requireReschedulable(record *booking.Booking, now time.Time) error {

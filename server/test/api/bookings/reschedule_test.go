@@ -47,6 +47,19 @@ func TestRescheduleKeepsTheOrderAndTheCheckinCode(t *testing.T) {
 	assert.Equal(t, party.booking.CheckinCode, moved.CheckinCode)
 }
 
+func TestRescheduleClearsACheckinFromBeforeATimeChange(t *testing.T) {
+	t.Parallel()
+	studio := startStudio(t)
+	customer, booking := createCheckedInBooking(studio)
+	studio.Server.AdvanceClock(time.Minute)
+	moveSession(studio, booking.SessionID, 24*time.Hour)
+
+	moved := rescheduleBooking(customer, booking.ID, studio.CreateSession(thursdayStart).ID)
+
+	assert.Equal(t, api.BookingStatusConfirmed, moved.Status)
+	assert.Nil(t, moved.CheckedInAt)
+}
+
 func TestRescheduleAppliesTheCutoffOfTheNewSession(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
