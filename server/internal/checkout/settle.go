@@ -73,6 +73,9 @@ func (s *settlement) completeOrder(tx *gorm.DB) error {
 	if err != nil {
 		return err
 	}
+	if lineCount, itemCount := len(s.attempt.Breakdown.Lines), len(locked.basket.Items); lineCount != itemCount {
+		return apperror.New(apperror.PriceChanged, "the attempt pays for %d lines and the order now has %d", lineCount, itemCount)
+	}
 	entitlementIDs := pricing.ListEntitlementIDs(s.attempt.Breakdown.Lines)
 	invalid, err := wallet.FindInvalidEntitlement(tx, entitlementIDs, locked.basket.Category, locked.basket.StartsAt)
 	if err != nil {

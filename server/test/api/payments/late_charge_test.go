@@ -93,3 +93,16 @@ func TestChargeAtARevokedMemberRateIsRefunded(t *testing.T) {
 
 	assert.Equal(t, []apitest.Intent{{Status: "succeeded", Amount: 1000, RefundedAmount: 1000}}, server.ListIntents(orderID))
 }
+
+func TestChargeThatIncludesAGuestWhoHasSinceLeftIsRefunded(t *testing.T) {
+	t.Parallel()
+	server, studio, customer := startStudio(t)
+	guest := studio.CreateCustomer()
+	orderID := *customer.CreateHold(studio.CreateSession().ID, guest.ToGuest()).OrderID
+	challengeURL := startChallenge(customer, orderID)
+	guest.DeleteAccount()
+
+	customer.AnswerChallenge(challengeURL, "approve")
+
+	assert.Equal(t, []apitest.Intent{{Status: "succeeded", Amount: 3000, RefundedAmount: 3000}}, server.ListIntents(orderID))
+}
