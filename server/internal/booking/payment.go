@@ -76,10 +76,13 @@ func (b *Booking) listOrderIDs(matches func(*Participant) bool) []uuid.UUID {
 	return orderIDs
 }
 
-// RequirePayable returns a HoldExpired or BookingCancelled error unless payer can still pay.
+// RequirePayable returns an InvalidState, BookingCancelled or HoldExpired error unless payer can still pay.
 func (b *Booking) RequirePayable(payer *Participant, now time.Time) error {
 	if payer.IsAwaitingPayment() && now.Before(*b.PaymentDueAt) {
 		return nil
+	}
+	if payer.IsPayer() && payer.PaymentStatus == PaymentPaid {
+		return apperror.New(apperror.InvalidState, "order %s is already paid", *payer.OrderID)
 	}
 	cancellationReasons := []CancellationReason{CancelledByBooker, CancelledByBusiness, CompanionLeft}
 	if reason := payer.CancellationReason; reason != nil && slices.Contains(cancellationReasons, *reason) {

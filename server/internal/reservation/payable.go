@@ -25,8 +25,7 @@ type Payable struct {
 	session *availability.LockedSession
 }
 
-// GetPayable returns what the scope's booking order pays for, or a HoldExpired or BookingCancelled
-// error when it can no longer be paid.
+// GetPayable returns what the scope's booking order pays for, or the error of RequirePayable.
 func GetPayable(db *gorm.DB, scope business.Scope, bookingOrder order.Order, now time.Time) (Payable, error) {
 	record, err := booking.Get(db, scope.Business, *bookingOrder.BookingID)
 	if err != nil {

@@ -116,3 +116,13 @@ func TestQuoteOfAnExpiredHoldIsRefused(t *testing.T) {
 
 	customer.Post("/orders/"+orderID.String()+"/quote", nil).RequireError(http.StatusConflict, "hold_expired")
 }
+
+func TestQuoteOfAPaidOrderIsAnInvalidState(t *testing.T) {
+	t.Parallel()
+	_, _, customer := startStudio(t)
+	orderID := holdSession(customer)
+
+	customer.PayOrder(orderID)
+
+	customer.Post("/orders/"+orderID.String()+"/quote", nil).RequireError(http.StatusConflict, "invalid_state")
+}
