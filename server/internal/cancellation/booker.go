@@ -47,12 +47,12 @@ func cancelBookings(
 	tx *gorm.DB, session *availability.LockedSession, bookings []*booking.Booking, reason booking.CancellationReason,
 	now time.Time,
 ) error {
-	refundsByUserID, err := refundBookings(tx, bookings, reason, now)
+	refundsByOrderID, err := refundBookings(tx, bookings, reason, now)
 	if err != nil {
 		return err
 	}
 	for _, record := range bookings {
-		if err := notifyCancellation(tx, session.Business, record, reason, refundsByUserID, now); err != nil {
+		if err := notifyCancellation(tx, session.Business, record, reason, refundsByOrderID, now); err != nil {
 			return err
 		}
 		if err := session.CancelBooking(tx, record, reason); err != nil {

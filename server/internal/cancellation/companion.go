@@ -66,8 +66,8 @@ func refundCompanion(tx *gorm.DB, record *booking.Booking, companion *booking.Pa
 	case !isRefundableFor(record, companion, now) || companion.IsAwaitingPayment():
 		return nil, nil
 	case companion.PaysOwn:
-		refundsByUserID, err := order.RefundAll(tx, []uuid.UUID{*companion.OrderID}, order.CancelledByUser, now)
-		return refundsByUserID[*companion.UserID], err
+		refundsByOrderID, err := order.RefundAll(tx, []uuid.UUID{*companion.OrderID}, order.CancelledByUser, now)
+		return refundsByOrderID[*companion.OrderID], err
 	default:
 		return order.RefundLine(tx, *record.GetBooker().OrderID, companion.ID, now)
 	}

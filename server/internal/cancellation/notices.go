@@ -16,7 +16,7 @@ import (
 // notifyCancellation tells each participant of a booking that is about to be cancelled.
 func notifyCancellation(
 	tx *gorm.DB, owner business.Business, record *booking.Booking, reason booking.CancellationReason,
-	refundsByUserID map[uuid.UUID]order.Refunds, now time.Time,
+	refundsByOrderID map[uuid.UUID]order.Refunds, now time.Time,
 ) error {
 	for _, recipient := range record.ListNoticeRecipients() {
 		actor := record.GetBooker().GetDisplayName()
@@ -31,9 +31,30 @@ func notifyCancellation(
 			Body:  fmt.Sprintf("%s cancelled your booking for %s.", actor, record.Session.Describe(owner)),
 		}
 		if recipient.IsPayer() {
-			notice.Body += describeRefunds(owner, refundsByUserID[*recipient.UserID])
+			notice.Body += describeRefunds(owner, refundsByOrderID[*recipient.OrderID])
 		}
 		if err := booking.Notify(tx, record, recipient, notice, now); err != nil {
+			return err
+		}
+	}
+	return notifyFormerPayers(tx, owner, record, refundsByOrderID, now)
+}
+
+// notifyFormerPayers tells the companions who paid for a private hire and then left that their share is refunded.
+func notifyFormerPayers(
+	tx *gorm.DB, owner business.Business, record *booking.Booking, refundsByOrderID map[uuid.UUID]order.Refunds, now time.Time,
+) error {
+	for _, companion := range record.ListParticipants((*booking.Participant).HasLeft) {
+		if companion.OrderID == nil || len(refundsByOrderID[*companion.OrderID]) == 0 {
+			continue
+		}
+		err := booking.Notify(tx, record, companion, booking.Notice{
+			Type:  notification.TypeChange,
+			Title: "Your share is refunded",
+			Body: fmt.Sprintf("The booking that you left, %s, has been cancelled.%s",
+				record.Session.Describe(owner), describeRefunds(owner, refundsByOrderID[*companion.OrderID])),
+		}, now)
+		if err != nil {
 			return err
 		}
 	}

@@ -22,13 +22,13 @@ const (
 )
 
 // RefundAll calls Lock, and returns all that the paid orders among orderIDs still hold to what they
-// were paid with. The result is keyed by payer.
+// were paid with. The result is keyed by order id.
 func RefundAll(tx *gorm.DB, orderIDs []uuid.UUID, cause RefundCause, now time.Time) (map[uuid.UUID]Refunds, error) {
 	orders, err := Lock(tx, orderIDs)
 	if err != nil {
 		return nil, err
 	}
-	refundsByUserID := map[uuid.UUID]Refunds{}
+	refundsByOrderID := map[uuid.UUID]Refunds{}
 	for _, locked := range orders {
 		if locked.Status != StatusPaid {
 			continue
@@ -38,9 +38,9 @@ func RefundAll(tx *gorm.DB, orderIDs []uuid.UUID, cause RefundCause, now time.Ti
 		if err := locked.applyRefunds(tx, refunds, cause, now); err != nil {
 			return nil, err
 		}
-		refundsByUserID[locked.UserID] = append(refundsByUserID[locked.UserID], refunds...)
+		refundsByOrderID[locked.ID] = refunds
 	}
-	return refundsByUserID, nil
+	return refundsByOrderID, nil
 }
 
 // RefundLine calls Lock, and returns what one participant's line of a paid order took. A line

@@ -148,3 +148,14 @@ func TestPricingUnitCannotChangeWhileCapacityIsInUse(t *testing.T) {
 
 	response.RequireError(http.StatusConflict, "invalid_state")
 }
+
+func TestCompanionWhoLeftAPrivateHireIsNotifiedOfItsRefund(t *testing.T) {
+	t.Parallel()
+	party := bookParty(startStudio(t), JSON{"pricingUnit": "booking", "price": apitest.GBP(4000)})
+	party.payAsCompanion()
+	party.companion.LeaveBooking(party.booking.ID)
+
+	party.booker.CancelBooking(party.booking.ID)
+
+	assert.Contains(t, listNotices(party.companion, api.NotificationTypeChange)[0].Body, "£20.00 to your card ending 4242")
+}
