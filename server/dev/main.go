@@ -83,11 +83,10 @@ func run(ctx context.Context) error {
 }
 
 func (s *devServer) serve(ctx context.Context, listener net.Listener) error {
-	mux, err := s.fakes.NewMux(s.app, httpapi.Options{})
+	mux, err := s.newMux()
 	if err != nil {
 		return err
 	}
-	mux.Handle("/dev/", s.newDevRouter())
 	if err := s.seedDemoData(ctx, mux); err != nil {
 		return fmt.Errorf("seed demo data: %w", err)
 	}
@@ -97,6 +96,16 @@ func (s *devServer) serve(ctx context.Context, listener net.Listener) error {
 	group.Go(func() error { return s.app.RunAPI(ctx, listener, allowAnyOrigin(mux)) })
 	group.Go(func() error { return s.app.RunWorker(ctx) })
 	return group.Wait()
+}
+
+// newMux serves the API, the fake gateway and the /dev routes.
+func (s *devServer) newMux() (*http.ServeMux, error) {
+	mux, err := s.fakes.NewMux(s.app, httpapi.Options{})
+	if err != nil {
+		return nil, err
+	}
+	mux.Handle("/dev/", s.newDevRouter())
+	return mux, nil
 }
 
 // allowAnyOrigin lets the browser preview, which Metro serves on another port, call the API.

@@ -29,7 +29,9 @@ func (b *demoBusiness) signInCustomer(login Login) customer {
 func (b *demoBusiness) signInMember(login Login, membershipName string) customer {
 	member := b.signInCustomer(login)
 	post[api.Customer](b.staff, "/staff/customers", object{"email": login.Email, "name": login.Name, "memberTier": "Member"})
-	member.issueEntitlement(object{"type": "membership", "name": membershipName, "coversCompanions": true, "validTo": member.getDay(335)})
+	member.issueEntitlement(object{
+		"type": "membership", "name": membershipName, "coversCompanions": true, "validTo": member.getDay(335),
+	})
 	return member
 }
 

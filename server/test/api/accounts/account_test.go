@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"passfold/server/api"
 	"passfold/server/internal/app"
@@ -102,4 +103,19 @@ func TestProfileUpdateRefusesMalformedPhone(t *testing.T) {
 	for _, phone := range []string{"call me", "123", "1234567890123456"} {
 		user.Patch("/account", JSON{"phone": phone}).RequireInvalidFields("phone")
 	}
+}
+
+func TestCleanupJobRunTwiceDeletesOnlyExpiredAuthSessions(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.SignIn("expired@example.com")
+	server.Clock.Advance(90 * 24 * time.Hour)
+	user := server.SignIn(userEmail)
+
+	server.RunDueJobs()
+	server.RunDueJobs()
+
+	var userIDs []string
+	require.NoError(t, server.App.DB.WithContext(t.Context()).Table("auth_sessions").Pluck("user_id", &userIDs).Error)
+	assert.Equal(t, []string{user.ID.String()}, userIDs)
 }

@@ -3,6 +3,7 @@ package middleware_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -77,4 +78,27 @@ func TestAccountDeletionErasesStoredResponsesAboutCustomer(t *testing.T) {
 	var keys []string
 	require.NoError(t, server.App.DB.WithContext(t.Context()).Table("idempotency_keys").Pluck("key", &keys).Error)
 	assert.Equal(t, []string{"grace@example.com"}, keys)
+}
+
+func TestCleanupJobRunTwiceKeepsKeyYoungerThanThirtyDays(t *testing.T) {
+	t.Parallel()
+	customer := apitest.NewServer(t).CreateBusiness().CreateCustomer()
+	postCreditWithKey(customer, "top-up", 500).RequireStatus(http.StatusCreated)
+	customer.Business.Server.AdvanceClock(29 * 24 * time.Hour)
+	customer.Business.Server.RunDueJobs()
+
+	postCreditWithKey(customer, "top-up", 500).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, apitest.GBP(500), customer.GetWallet().CreditBalance)
+}
+
+func TestKeyExpiresAfterThirtyDays(t *testing.T) {
+	t.Parallel()
+	customer := apitest.NewServer(t).CreateBusiness().CreateCustomer()
+	postCreditWithKey(customer, "top-up", 500).RequireStatus(http.StatusCreated)
+	customer.Business.Server.AdvanceClock(30 * 24 * time.Hour)
+
+	postCreditWithKey(customer, "top-up", 500).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, apitest.GBP(1000), customer.GetWallet().CreditBalance)
 }
