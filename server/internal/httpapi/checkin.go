@@ -16,7 +16,9 @@ func (s *Server) CheckIn(ctx context.Context, request api.CheckInRequestObject) 
 	return api.CheckIn200JSONResponse(result), err
 }
 
-func (s *Server) CheckInByCode(ctx context.Context, request api.CheckInByCodeRequestObject) (api.CheckInByCodeResponseObject, error) {
+func (s *Server) CheckInByCode(
+	ctx context.Context, request api.CheckInByCodeRequestObject,
+) (api.CheckInByCodeResponseObject, error) {
 	owner := getStaffBusiness(ctx)
 	record, err := s.Checkins.CheckInByCode(ctx, owner, request.Body.Code)
 	if err != nil {

@@ -18,14 +18,18 @@ func (s *Server) ListStaffWaivers(
 	return api.ListStaffWaivers200JSONResponse{Items: mapSlice(waivers, toWaiver)}, err
 }
 
-func (s *Server) CreateWaiver(ctx context.Context, request api.CreateWaiverRequestObject) (api.CreateWaiverResponseObject, error) {
+func (s *Server) CreateWaiver(
+	ctx context.Context, request api.CreateWaiverRequestObject,
+) (api.CreateWaiverResponseObject, error) {
 	created, err := database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (waiver.Waiver, error) {
 		return waiver.Create(tx, getStaffBusiness(ctx), fromWaiverContent(*request.Body))
 	})
 	return api.CreateWaiver201JSONResponse(toWaiver(created)), err
 }
 
-func (s *Server) ReviseWaiver(ctx context.Context, request api.ReviseWaiverRequestObject) (api.ReviseWaiverResponseObject, error) {
+func (s *Server) ReviseWaiver(
+	ctx context.Context, request api.ReviseWaiverRequestObject,
+) (api.ReviseWaiverResponseObject, error) {
 	revised, err := database.TransactWithResult(ctx, s.DB, func(tx *gorm.DB) (waiver.Waiver, error) {
 		return waiver.Revise(tx, getStaffBusiness(ctx), request.ID, fromWaiverContent(*request.Body))
 	})

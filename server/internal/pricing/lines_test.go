@@ -82,7 +82,9 @@ func TestPackIsUsedBeforePassAndTheChoiceIsOffered(t *testing.T) {
 }
 
 func TestPreferPassUsesThePassAndKeepsTheChoice(t *testing.T) {
-	quote := pricing.PriceBasket(newBasket(0), pricing.Funds{Entitlements: []wallet.Entitlement{newPass(), newPack(5)}, PreferPass: true})
+	funds := pricing.Funds{Entitlements: []wallet.Entitlement{newPass(), newPack(5)}, PreferPass: true}
+
+	quote := pricing.PriceBasket(newBasket(0), funds)
 
 	assert.Equal(t, wallet.TypePass, quote.Lines[0].Coverage.Type)
 	assert.True(t, quote.HasPassChoice)

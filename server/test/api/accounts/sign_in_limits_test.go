@@ -78,7 +78,9 @@ func TestConcurrentGuessesGetFiveAttempts(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.RequestSignInCode(userEmail)
 
-	responses := apitest.SendConcurrently(20, func(int) *apitest.Response { return server.TryVerifySignInCode(userEmail, wrongCode) })
+	responses := apitest.SendConcurrently(20, func(int) *apitest.Response {
+		return server.TryVerifySignInCode(userEmail, wrongCode)
+	})
 
 	assert.Equal(t, map[int]int{401: 5, 429: 15}, apitest.CountStatuses(responses))
 }
