@@ -1,8 +1,10 @@
 import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
+import { usePartyDraftStore } from './stores/partyDraftStore';
 import {
   createAuthSession,
   createBooking,
+  createCompanion,
   createHome,
   createPaymentLink,
   createUser,
@@ -82,6 +84,18 @@ it('stays signed in after a server error', async () => {
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(await services.tokenStorage.load()).not.toBeNull();
+});
+
+it('discards at sign-in the stores of a user whose token was lost', async () => {
+  const { phone, restartApp, server, services } = await renderApp();
+  usePartyDraftStore.setState({ companions: [createCompanion({ name: 'Sam Vale' })] });
+  await services.tokenStorage.clear();
+  await restartApp();
+
+  await signIn(server, createUser({ id: 'user-2', email: 'jo@example.com' }));
+
+  await screen.findByRole('tab', { name: 'Home' });
+  expect(await phone.getStoredText()).not.toContain('Sam Vale');
 });
 
 describe('signing out', () => {

@@ -5,6 +5,7 @@ import { listBusinesses } from '../api/businesses';
 import { createHttpClient } from '../api/httpClient';
 import { setActiveBusiness } from '../stores/activeBusinessStore';
 import { setCredentials } from '../stores/authStore';
+import { resetUserStores } from '../stores/createUserStore';
 
 /** Returns the mutation that exchanges `{email, code}` for an auth session and starts it. */
 export function useSignIn() {
@@ -27,6 +28,8 @@ export async function startAuthSession({ server, tokenStorage }, { token, user }
   await tokenStorage.save(credentials);
   // The code is already spent, so a failure here must not fail the sign-in. The picker retries.
   const list = await listBusinesses(createHttpClient({ server, token })).catch(() => null);
+  // Storage still holds the previous user's stores if their token was lost without a sign-out.
+  resetUserStores();
   setActiveBusiness(list?.items.length === 1 ? list.items[0] : null);
   setCredentials(credentials);
 }
