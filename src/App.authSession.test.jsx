@@ -77,6 +77,12 @@ it('signs out when the token is revoked', async () => {
   expect(await services.tokenStorage.load()).toBeNull();
 });
 
+it('explains a sign-out that the server caused', async () => {
+  await renderApp({ routes: { 'GET /home': createErrorResponse(401, 'unauthenticated') } });
+
+  expect(await screen.findByText('You’ve been signed out')).toBeOnTheScreen();
+});
+
 it('stays signed in after a server error', async () => {
   const { services } = await renderApp({
     routes: { 'GET /home': createErrorResponse(500, 'internal_error') },

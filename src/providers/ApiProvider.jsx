@@ -7,7 +7,7 @@ import { useActiveBusinessId } from '../hooks/useActiveBusiness';
 import { useClearUserData } from '../hooks/useClearUserData';
 import { recheckConnection, useConnectionMonitor } from '../hooks/useConnectionMonitor';
 import { useServices } from '../hooks/useServices';
-import { useAuthStore } from '../stores/authStore';
+import { recordTokenRejection, useAuthStore } from '../stores/authStore';
 import { recordServerTime } from '../stores/clockStore';
 
 const CONNECTION_ERROR_CODES = ['network_error', 'timeout', 'service_unavailable'];
@@ -50,6 +50,7 @@ function useHttpClientFactory() {
           recheckConnection(queryClient);
         } else if (code === 'unauthenticated' && isCurrentToken(token)) {
           clearUserData();
+          recordTokenRejection();
         }
       }
       return createHttpClient({

@@ -12,12 +12,16 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSendAuthCode } from '../../hooks/useSendAuthCode';
 import { spacing } from '../../theme';
+import { Notice } from '../../components/Notice';
+import { useAuthStore } from '../../stores/authStore';
+import { describeError } from '../../utils/errorMessages';
 import { emailSchema } from '../../utils/validation';
 
 const signInSchema = z.object({ email: emailSchema });
 
 export function SignInScreen({ navigation }) {
   const scrollViewRef = useRef(null);
+  const wasTokenRejected = useAuthStore((state) => state.wasTokenRejected);
   const sendCode = useSendAuthCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(signInSchema),
@@ -50,6 +54,7 @@ export function SignInScreen({ navigation }) {
         </Text>
         <Text color="textSecondary">We’ll email you a 6-digit code.</Text>
       </View>
+      {wasTokenRejected && <Notice tone="warning" {...describeError({ code: 'unauthenticated' })} />}
       <FormTextField
         control={control}
         name="email"
