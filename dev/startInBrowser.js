@@ -1,9 +1,10 @@
 import { TextInput } from 'react-native';
 
+import { startAuthSession } from '../src/hooks/auth/useAuthSession';
+
 import { browserServices } from './browser/browserServices';
 import { loadCanvasKit } from './browser/loadCanvasKit';
 import { setFakePermissions, useFakePhoneStore } from './fakes/fakePhoneStore';
-import { startAuthSession } from '../src/hooks/useSignIn';
 
 // BottomSheetTextInput calls this on blur, and react-native-web has only its former name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;

@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useDevTools } from './DevToolsContext';
-import { useDemo } from './useDemo';
 import { Text } from '../../src/components/Text';
 import { Touchable } from '../../src/components/Touchable';
-import { startAuthSession } from '../../src/hooks/useSignIn';
+import { startAuthSession } from '../../src/hooks/auth/useAuthSession';
 import { createThemedStyles, radius, spacing } from '../../src/theme';
+
+import { useDevTools } from './DevToolsContext';
+import { useDemo } from './useDemo';
 
 /** Sits below the sign-in screens and signs a demo user in with one tap. */
 export function TestLoginBar() {

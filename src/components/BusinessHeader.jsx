@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasUnreadNotifications } from '../hooks/notifications/useNotifications';
 import { useActiveBusiness } from '../hooks/useActiveBusiness';
-import { useHasUnreadNotifications } from '../hooks/useNotifications';
 import { spacing } from '../theme';
+
 import { BusinessLogo } from './BusinessLogo';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

@@ -1,11 +1,12 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { useAccount } from './useAccount';
-import { useUserMutation } from './useApiMutation';
 import { createUser } from '../../test/factories';
 import { createErrorResponse, NO_RESPONSE } from '../../test/fakeServer';
 import { renderAppHook } from '../../test/renderAppHook';
 import { updateAccount } from '../api/account';
+
+import { useAccount } from './account/useAccount';
+import { useUserMutation } from './useApiMutation';
 
 const RENAMED_USER = createUser({ name: 'Maya Reid' });
 

@@ -1,9 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { useAccount } from './useAccount';
-import { useIsOnline } from './useIsOnline';
 import { NETWORK_ERROR, TIMEOUT } from '../../test/fakeServer';
 import { renderAppHook } from '../../test/renderAppHook';
+
+import { useAccount } from './account/useAccount';
+import { useIsOnline } from './useIsOnline';
 
 function useConnectionState() {
   const { error, isSuccess, refetch } = useAccount();

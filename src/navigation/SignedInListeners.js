@@ -1,9 +1,10 @@
+import { useActiveBusinessSync } from '../hooks/businesses/useActiveBusinessSync';
+import { useResumePayment } from '../hooks/checkout/useResumePayment';
+import { useLiveUpdates } from '../hooks/connection/useLiveUpdates';
+import { useOfflinePrefetch } from '../hooks/connection/useOfflinePrefetch';
+import { usePushMessages } from '../hooks/notifications/usePushMessages';
+
 import { useNavigationRequests } from './useNavigationRequests';
-import { useActiveBusinessSync } from '../hooks/useActiveBusinessSync';
-import { useLiveUpdates } from '../hooks/useLiveUpdates';
-import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
-import { usePushMessages } from '../hooks/usePushMessages';
-import { useResumePayment } from '../hooks/useResumePayment';
 
 /** Runs the subscriptions that last as long as the user is signed in. It renders nothing. */
 export function SignedInListeners({ navigationRef }) {

@@ -1,19 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from '../components/TabBar';
-import { getScreens } from './screens/screenGroups';
+import { BookingsScreen } from '../screens/bookings/BookingsScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { WalletScreen } from '../screens/wallet/WalletScreen';
 
 const Tab = createBottomTabNavigator();
-
-const TAB_NAMES = ['Home', 'Schedule', 'Bookings', 'Wallet', 'Settings'];
-const TAB_SCREENS = getScreens('tabs');
 
 export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {TAB_NAMES.map((name) => (
-        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
-      ))}
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Schedule" component={ScheduleScreen} />
+      <Tab.Screen name="Bookings" component={BookingsScreen} />
+      <Tab.Screen name="Wallet" component={WalletScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

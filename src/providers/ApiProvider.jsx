@@ -3,9 +3,9 @@ import { useCallback, useMemo } from 'react';
 
 import { ApiScopesContext } from '../api/ApiScopesContext';
 import { createHttpClient } from '../api/httpClient';
+import { useClearUserData } from '../hooks/auth/useClearUserData';
+import { recheckConnection, useConnectionMonitor } from '../hooks/connection/useConnectionMonitor';
 import { useActiveBusinessId } from '../hooks/useActiveBusiness';
-import { useClearUserData } from '../hooks/useClearUserData';
-import { recheckConnection, useConnectionMonitor } from '../hooks/useConnectionMonitor';
 import { useServices } from '../hooks/useServices';
 import { recordTokenRejection, useAuthStore } from '../stores/authStore';
 import { recordServerTime } from '../stores/clockStore';

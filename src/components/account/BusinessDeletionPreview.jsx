@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { describeDeletionRefunds, listWalletLosses } from '../../utils/accountDeletion';
+import { describeDeletionRefunds, listWalletLosses } from '../../utils/account/accountDeletion';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { SectionHeading } from '../SectionHeading';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { createThemedStyles, radius, spacing } from '../../theme';
-import { AUTH_CODE_LENGTH, parseAuthCodeInput } from '../../utils/authCode';
+import { AUTH_CODE_LENGTH, parseAuthCodeInput } from '../../utils/auth/authCode';
 import { Text } from '../Text';
 
 /** A box per digit under one invisible input, so that paste and autofill work as usual. */

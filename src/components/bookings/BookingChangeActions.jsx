@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeChangeTerms } from '../../utils/bookings/bookingMessages';
 import { canRescheduleBooking } from '../../utils/bookings/bookingRules';
+import { describeChangeTerms } from '../../utils/bookings/bookingText';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { TextLink } from '../TextLink';
+
 import { CancellationSheet } from './CancellationSheet';
 
 /** The controls that move, cancel or leave a `booking` that has not started, with their terms. */

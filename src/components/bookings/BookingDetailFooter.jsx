@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
 import { findUnpaidCaller, isBookingUpcoming } from '../../utils/bookings/bookingRules';
 import { formatInlineDayTime } from '../../utils/dateTime';
 import { Button } from '../Button';
 import { ScreenFooter } from '../ScreenFooter';
+
 import { CheckinFooter } from './CheckinFooter';
 
 const OFFLINE_CAPTION = 'Paying needs a connection';

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
 import { hasReceipt, isBookingUpcoming } from '../../utils/bookings/bookingRules';
-import { formatBusinessAddress } from '../../utils/businessAddress';
+import { formatBusinessAddress } from '../../utils/businesses/businessAddress';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
-import { BookingPartyRow } from './BookingPartyRow';
 import { WaiverRow } from '../waivers/WaiverRow';
+
+import { BookingPartyRow } from './BookingPartyRow';
 
 /** The party, waivers, receipt and address of a `booking`, each while it is relevant. */
 export function BookingDetailRows({ booking, now }) {

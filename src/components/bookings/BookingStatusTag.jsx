@@ -1,4 +1,4 @@
-import { describeBookingStatus } from '../../utils/bookings/bookingMessages';
+import { describeBookingStatus } from '../../utils/bookings/bookingText';
 import { Tag } from '../Tag';
 
 /** A booking's status as the caller experiences it. */

@@ -1,15 +1,13 @@
-import { CheckinCode } from './CheckinCode';
-import { TicketMessage } from './TicketMessage';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
-import {
-  describeCancellationReason,
-  formatCheckinCode,
-} from '../../utils/bookings/bookingMessages';
 import { isBookingUpcoming } from '../../utils/bookings/bookingRules';
+import { describeCancellationReason, formatCheckinCode } from '../../utils/bookings/bookingText';
 import { formatDayTime, formatInlineDayTime } from '../../utils/dateTime';
 import { joinDetails, pluralize } from '../../utils/text';
 import { SuccessCheck } from '../SuccessCheck';
 import { Tag } from '../Tag';
+
+import { CheckinCode } from './CheckinCode';
+import { TicketMessage } from './TicketMessage';
 
 /** The check-in code of a `booking`, or what has become of it. */
 export function BookingTicketBody({ booking, now }) {

@@ -1,7 +1,8 @@
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
-import { describeRefundTerms } from '../../utils/bookings/bookingMessages';
+import { describeRefundTerms } from '../../utils/bookings/bookingText';
 import { describeCancelledCompanions } from '../../utils/bookings/participants';
 import { Text } from '../Text';
+
 import { RefundRows } from './RefundRows';
 
 /** What the user gets back or loses by cancelling, and what happens to their companions. */

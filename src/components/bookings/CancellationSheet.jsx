@@ -1,8 +1,9 @@
-import { useCancelBooking, useCancellationPreview } from '../../hooks/useBooking';
+import { useCancelBooking, useCancellationPreview } from '../../hooks/bookings/useBookings';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { QueryView } from '../QueryView';
 import { SkeletonList } from '../SkeletonList';
+
 import { CancellationPreview } from './CancellationPreview';
 
 /** Shows what cancelling or leaving a `booking` returns, and does it on confirmation. */

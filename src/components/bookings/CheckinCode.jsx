@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { useRaisedBrightness } from '../../hooks/useRaisedBrightness';
+import { useRaisedBrightness } from '../../hooks/bookings/useRaisedBrightness';
 import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
-import { formatCheckinCode } from '../../utils/bookings/bookingMessages';
+import { formatCheckinCode } from '../../utils/bookings/bookingText';
 import { Text } from '../Text';
 
 /** A check-in `code` as a QR code and as text. The display brightens while it shows. */

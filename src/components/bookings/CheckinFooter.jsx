@@ -1,14 +1,15 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useCheckIn } from '../../hooks/useBooking';
+import { useCheckIn } from '../../hooks/bookings/useBookings';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServerTime } from '../../hooks/useServerTime';
-import { describeCheckinWindow } from '../../utils/bookings/bookingMessages';
 import { getCheckinWindowState } from '../../utils/bookings/bookingRules';
+import { describeCheckinWindow } from '../../utils/bookings/bookingText';
 import { Button } from '../Button';
 import { ErrorNotice } from '../ErrorNotice';
 import { ScreenFooter } from '../ScreenFooter';
+
 import { UnsignedWaiversSheet } from './UnsignedWaiversSheet';
 
 /**

@@ -1,6 +1,7 @@
-import { RefundRows } from './RefundRows';
+import { useOrder } from '../../hooks/orders/useOrders';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
-import { useOrder } from '../../hooks/useOrders';
+
+import { RefundRows } from './RefundRows';
 
 /** What came back from the order of a cancelled booking. It renders nothing without a refund. */
 export function OrderRefunds({ orderId }) {

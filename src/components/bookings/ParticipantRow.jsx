@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useSharePaymentLink } from '../../hooks/useSharePaymentLink';
+import { useSharePaymentLink } from '../../hooks/paymentLinks/useSharePaymentLink';
 import { spacing } from '../../theme';
 import {
   describeParticipantPayment,

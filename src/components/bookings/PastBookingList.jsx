@@ -1,8 +1,9 @@
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
-import { usePastBookings } from '../../hooks/usePastBookings';
+import { usePastBookings } from '../../hooks/bookings/useBookings';
+import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { formatMonth } from '../../utils/dateTime';
 import { EmptyView } from '../EmptyView';
 import { SectionedQueryList } from '../SectionedQueryList';
+
 import { BookingRow } from './BookingRow';
 
 /** Ended, missed and cancelled bookings by month, a page at a time. */

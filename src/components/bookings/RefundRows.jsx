@@ -1,4 +1,4 @@
-import { formatRefundDestination, formatRefundValue } from '../../utils/refunds';
+import { formatRefundDestination, formatRefundValue } from '../../utils/orders/refunds';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 

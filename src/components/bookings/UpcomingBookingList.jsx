@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { useHome } from '../../hooks/useHome';
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
+import { useHome } from '../../hooks/home/useHome';
+import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { useServerTime } from '../../hooks/useServerTime';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dateTime';
@@ -10,8 +10,9 @@ import { EmptyView } from '../EmptyView';
 import { QueryList } from '../QueryList';
 import { RowGroup } from '../RowGroup';
 import { SectionHeading } from '../SectionHeading';
-import { UpcomingBookingCard } from './UpcomingBookingCard';
 import { WaitlistEntryRow } from '../waitlist/WaitlistEntryRow';
+
+import { UpcomingBookingCard } from './UpcomingBookingCard';
 
 /** Waitlist entries, then bookings by day. It reads Home's query, which is always cached offline. */
 export function UpcomingBookingList() {

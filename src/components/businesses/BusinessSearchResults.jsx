@@ -1,9 +1,8 @@
 import { ActivityIndicator } from 'react-native';
 
-import { useLinkBusiness } from '../../hooks/useBusinessLink';
-import { useBusinessSearch } from '../../hooks/useBusinessSearch';
+import { useBusinessSearch, useLinkBusiness } from '../../hooks/businesses/useBusinesses';
+import { useOpenBusiness } from '../../hooks/businesses/useOpenBusiness';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useOpenBusiness } from '../../hooks/useOpenBusiness';
 import { useTheme } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { BusinessLogo } from '../BusinessLogo';

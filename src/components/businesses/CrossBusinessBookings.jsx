@@ -1,9 +1,9 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import { Fragment } from 'react';
 
-import { useOpenBusiness } from '../../hooks/useOpenBusiness';
+import { useUpcomingBookings } from '../../hooks/businesses/useBusinesses';
+import { useOpenBusiness } from '../../hooks/businesses/useOpenBusiness';
 import { useServerTime } from '../../hooks/useServerTime';
-import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { formatDayTime } from '../../utils/dateTime';
 import { ErrorNotice } from '../ErrorNotice';
 import { RowGroup } from '../RowGroup';

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { useOpenBusiness } from '../../hooks/businesses/useOpenBusiness';
 import { useActiveBusinessId } from '../../hooks/useActiveBusiness';
-import { useOpenBusiness } from '../../hooks/useOpenBusiness';
 import { TextLink } from '../TextLink';
+
 import { BusinessCard } from './BusinessCard';
 import { CrossBusinessBookings } from './CrossBusinessBookings';
 import { UnlinkBusinessSheet } from './UnlinkBusinessSheet';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useUnlinkBusiness } from '../../hooks/useBusinessLink';
+import { useUnlinkBusiness } from '../../hooks/businesses/useBusinesses';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { BusinessLogo } from '../BusinessLogo';
 import { ConfirmationSheet } from '../ConfirmationSheet';

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
-import { formatCardExpiry, formatCardLabel } from '../../utils/cards';
+import { formatCardExpiry, formatCardLabel } from '../../utils/cards/cards';
 import { Button } from '../Button';
 import { RowGroup } from '../RowGroup';
 import { SelectableRow } from '../SelectableRow';
 import { Sheet } from '../Sheet';
 import { TextLink } from '../TextLink';
+
 import { NewCardForm } from './NewCardForm';
 
 /** Lists the cards of a `useCardChoice`, or opens on the new-card form if there are none. */

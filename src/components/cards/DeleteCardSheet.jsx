@@ -1,5 +1,5 @@
-import { useDeleteSavedCard } from '../../hooks/useCards';
-import { formatCardLabel } from '../../utils/cards';
+import { useDeleteSavedCard } from '../../hooks/cards/useCards';
+import { formatCardLabel } from '../../utils/cards/cards';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 
 export function DeleteCardSheet({ card, onClose }) {

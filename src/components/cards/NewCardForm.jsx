@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useTokenizeCard } from '../../hooks/useCards';
+import { useTokenizeCard } from '../../hooks/cards/useCards';
 import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../theme';
 import {
@@ -14,8 +14,8 @@ import {
   formatExpiryDate,
   formatSecurityCode,
   listGatewayFieldErrors,
-} from '../../utils/cardForm';
-import { getCardBrandName } from '../../utils/cards';
+} from '../../utils/cards/cardForm';
+import { getCardBrandName } from '../../utils/cards/cards';
 import { Button } from '../Button';
 import { Checkbox } from '../Checkbox';
 import { ErrorNotice } from '../ErrorNotice';

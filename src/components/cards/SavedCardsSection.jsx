@@ -1,33 +1,15 @@
 import { useState } from 'react';
 
-import { useSavedCards } from '../../hooks/useCards';
+import { useSavedCards } from '../../hooks/cards/useCards';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatCardExpiry, formatCardLabel } from '../../utils/cards';
-import { ErrorNotice } from '../ErrorNotice';
+import { formatCardExpiry, formatCardLabel } from '../../utils/cards/cards';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { SectionHeading } from '../SectionHeading';
-import { SkeletonList } from '../SkeletonList';
-import { DeleteCardSheet } from './DeleteCardSheet';
 
-function SavedCardsFallback({ query }) {
-  if (query.isPaused) {
-    return (
-      <RowGroup>
-        <ListRow
-          icon="cloud-off-outline"
-          title="Not available offline"
-          subtitle="Cards are never stored on this phone."
-        />
-      </RowGroup>
-    );
-  }
-  if (query.isError) {
-    return <ErrorNotice error={query.error} actionLabel="Retry" onAction={() => query.refetch()} />;
-  }
-  return <SkeletonList rowCount={1} />;
-}
+import { DeleteCardSheet } from './DeleteCardSheet';
+import { SavedCardsFallback } from './SavedCardsFallback';
 
 /** The user's saved cards under their own heading, each with a delete button. */
 export function SavedCardsSection() {

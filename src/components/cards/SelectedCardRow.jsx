@@ -1,5 +1,6 @@
-import { formatCardExpiry, formatCardLabel } from '../../utils/cards';
+import { formatCardExpiry, formatCardLabel } from '../../utils/cards/cards';
 import { ListRow } from '../ListRow';
+
 import { CardPickerSheet } from './CardPickerSheet';
 
 /** The row that shows the card of a `useCardChoice`, with the picker that it opens. */

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { spacing } from '../../theme';
-import { describeChargeStatus } from '../../utils/chargeRequests';
+import { describeChargeStatus } from '../../utils/chargeRequests/chargeRequests';
 import { BusinessLogo } from '../BusinessLogo';
 import { Tag } from '../Tag';
 import { Text } from '../Text';

@@ -1,29 +1,9 @@
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useMoneyFormat } from '../../hooks/useMoneyFormat';
-import { getCreditAfterCharge } from '../../utils/chargeRequests';
-import { findPayment, getPaymentLabel } from '../../utils/payments';
+import { findPayment, getPaymentLabel } from '../../utils/orders/payments';
 import { SelectedCardRow } from '../cards/SelectedCardRow';
 import { ListRow } from '../ListRow';
 
-function CreditRow({ chargeRequest, creditBalance, isPending }) {
-  const { formatMoney } = useMoneyFormat();
-  const creditAfter = getCreditAfterCharge(chargeRequest, creditBalance);
-  const isShort = isPending && creditAfter.amount < 0;
-  const balance = formatMoney(creditBalance);
-
-  return (
-    <ListRow
-      icon="wallet-outline"
-      tone={isShort ? 'error' : 'neutral'}
-      title="From account credit"
-      subtitle={
-        isPending && !isShort
-          ? `${balance} now, ${formatMoney(creditAfter)} after`
-          : `You have ${balance}`
-      }
-    />
-  );
-}
+import { ChargeCreditRow } from './ChargeCreditRow';
 
 /** What pays, or paid, the request of a `useChargeDecision`. */
 export function ChargeMethodRow({ decision, isPending }) {
@@ -32,7 +12,7 @@ export function ChargeMethodRow({ decision, isPending }) {
 
   if (creditBalance) {
     return (
-      <CreditRow
+      <ChargeCreditRow
         chargeRequest={chargeRequest}
         creditBalance={creditBalance}
         isPending={isPending}

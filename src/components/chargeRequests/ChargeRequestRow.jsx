@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { spacing } from '../../theme';
-import { describeChargeStatus, getChargeStatus } from '../../utils/chargeRequests';
+import { describeChargeStatus, getChargeStatus } from '../../utils/chargeRequests/chargeRequests';
 import { formatDayMonth } from '../../utils/dateTime';
 import { formatTimeUntil } from '../../utils/duration';
-import { getPaymentLabel } from '../../utils/payments';
+import { getPaymentLabel } from '../../utils/orders/payments';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../ListRow';
 import { Price } from '../Price';

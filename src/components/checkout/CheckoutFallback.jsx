@@ -1,25 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-
-import { radius, spacing } from '../../theme';
 import { describeVoucherError } from '../../utils/wallet/vouchers';
 import { EmptyView } from '../EmptyView';
 import { QueryFallback } from '../QueryFallback';
-import { Skeleton } from '../Skeleton';
-import { SkeletonList } from '../SkeletonList';
 
-function CheckoutSkeleton() {
-  return (
-    <SkeletonList rowCount={3}>
-      <View style={styles.subject}>
-        <Skeleton width={52} height={52} borderRadius={radius.tile} />
-        <View style={styles.lines}>
-          <Skeleton width="55%" />
-          <Skeleton width="75%" height={10} />
-        </View>
-      </View>
-    </SkeletonList>
-  );
-}
+import { CheckoutSkeleton } from './CheckoutSkeleton';
 
 /** The loading or error state of a `useCheckout` that has an `unloadedQuery`. */
 export function CheckoutFallback({ checkout }) {
@@ -40,8 +23,3 @@ export function CheckoutFallback({ checkout }) {
   }
   return <QueryFallback query={unloadedQuery} skeleton={<CheckoutSkeleton />} />;
 }
-
-const styles = StyleSheet.create({
-  subject: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
-  lines: { flex: 1, gap: spacing.s },
-});

@@ -1,6 +1,6 @@
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { listCoverageUsages } from '../../utils/checkout/coverage';
-import { getPaymentLabel } from '../../utils/payments';
+import { getPaymentLabel } from '../../utils/orders/payments';
 import { AmountRow } from '../AmountRow';
 
 /** What a paid `order` used: packs and passes, then its payments. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { spacing } from '../../theme';
-import { findPayment } from '../../utils/payments';
+import { findPayment } from '../../utils/orders/payments';
 import { AmountRow } from '../AmountRow';
 import { TotalRow } from '../TotalRow';
 

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
-import { findPayment } from '../../utils/payments';
+import { findPayment } from '../../utils/orders/payments';
 import { ListRow } from '../ListRow';
+
 import { VoucherSheet } from './VoucherSheet';
 
 /** Shows the voucher that a checkout uses, or opens the sheet that adds one. */

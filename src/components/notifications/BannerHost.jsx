@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner } from './Banner';
-import { useBusinesses } from '../../hooks/useBusinesses';
-import { useOpenNotification } from '../../hooks/useOpenNotification';
+import { useBusinesses } from '../../hooks/businesses/useBusinesses';
+import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
 import { useBannerStore } from '../../stores/bannerStore';
 import { spacing } from '../../theme';
+
+import { Banner } from './Banner';
 
 /** Shows the queued banners above every screen and sheet, one at a time. */
 export function BannerHost() {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { usePushPermission } from '../../hooks/usePushPermission';
+import { usePushPermission } from '../../hooks/notifications/usePushPermission';
 import { dismissPushPrompt, usePushPromptStore } from '../../stores/pushPromptStore';
 import { spacing } from '../../theme';
 import { Button } from '../Button';

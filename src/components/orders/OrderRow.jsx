@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { formatDayMonth } from '../../utils/dateTime';
-import { describeReceiptStatus } from '../../utils/receipts';
+import { describeReceiptStatus } from '../../utils/orders/receipts';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../ListRow';
 import { Price } from '../Price';

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { formatBusinessAddress } from '../../utils/businessAddress';
+import { formatBusinessAddress } from '../../utils/businesses/businessAddress';
 import { AmountRow } from '../AmountRow';
 import { BusinessLogo } from '../BusinessLogo';
 import { Divider } from '../Divider';

@@ -1,10 +1,11 @@
-import { useAccount } from '../../hooks/useAccount';
-import { usePartyEditor } from '../../hooks/usePartyEditor';
+import { useAccount } from '../../hooks/account/useAccount';
+import { usePartyEditor } from '../../hooks/party/usePartyEditor';
 import { describePartyDraft } from '../../utils/party/partyText';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
+
 import { PartySheet } from './PartySheet';
 
 /** A summary of the party, with the sheet that changes it. */

@@ -1,6 +1,6 @@
-import { useLinkBusiness } from '../../hooks/useBusinessLink';
-import { useOpenBusiness } from '../../hooks/useOpenBusiness';
-import { describeClosedLink } from '../../utils/paymentLinks';
+import { useLinkBusiness } from '../../hooks/businesses/useBusinesses';
+import { useOpenBusiness } from '../../hooks/businesses/useOpenBusiness';
+import { describeClosedLink } from '../../utils/paymentLinks/paymentLinkText';
 import { EmptyView } from '../EmptyView';
 import { ErrorNotice } from '../ErrorNotice';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDay, formatInlineDayTime, formatTimeRange } from '../../utils/dateTime';
-import { getBookerLabel } from '../../utils/paymentLinks';
+import { getBookerLabel } from '../../utils/paymentLinks/paymentLinkText';
 import { joinDetails } from '../../utils/text';
 import { BusinessLogo } from '../BusinessLogo';
 import { HeroCard } from '../HeroCard';

@@ -1,5 +1,5 @@
+import { useSharePaymentLink } from '../../hooks/paymentLinks/useSharePaymentLink';
 import { useServerTime } from '../../hooks/useServerTime';
-import { useSharePaymentLink } from '../../hooks/useSharePaymentLink';
 import { formatInlineDayTime } from '../../utils/dateTime';
 import { getFirstName } from '../../utils/text';
 import { Notice } from '../Notice';

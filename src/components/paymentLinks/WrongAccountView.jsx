@@ -1,8 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 
-import { useSignOut } from '../../hooks/useSignOut';
+import { useSignOut } from '../../hooks/auth/useAuthSession';
 import { requestNavigation } from '../../stores/navigationStore';
-import { getBookerLabel } from '../../utils/paymentLinks';
+import { getBookerLabel } from '../../utils/paymentLinks/paymentLinkText';
 import { EmptyView } from '../EmptyView';
 
 /** For a payment `link` that was sent to another email. The link reopens after the next sign-in. */

@@ -9,7 +9,7 @@ import { EmptyView } from '../EmptyView';
  * category, or else to another business.
  *
  * @param {object} props
- * @param {ReturnType<typeof import('../../hooks/useScheduleFilter').useScheduleFilter>} props.filter
+ * @param {ReturnType<typeof import('../../hooks/schedule/useScheduleFilter').useScheduleFilter>} props.filter
  */
 export function EmptyDayView({ filter }) {
   const navigation = useNavigation();

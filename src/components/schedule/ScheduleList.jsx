@@ -1,14 +1,15 @@
 import { StyleSheet } from 'react-native';
 
+import { useDaySessions } from '../../hooks/schedule/useSessions';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServerTime } from '../../hooks/useServerTime';
-import { useDaySessions } from '../../hooks/useSessions';
 import { formatZoneName } from '../../utils/dateTime';
 import { buildScheduleItems } from '../../utils/schedule/scheduleItems';
 import { Notice } from '../Notice';
 import { QueryList } from '../QueryList';
 import { SectionHeading } from '../SectionHeading';
+
 import { EmptyDayView } from './EmptyDayView';
 import { ResourceCard } from './ResourceCard';
 import { ScheduleSkeleton } from './ScheduleSkeleton';

@@ -1,4 +1,4 @@
-import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
+import { useUpcomingBookings } from '../../hooks/businesses/useBusinesses';
 import { formatTimeRange } from '../../utils/dateTime';
 import { listOverlappingBookings } from '../../utils/schedule/sessionState';
 import { Notice } from '../Notice';

@@ -1,11 +1,6 @@
 import { useState } from 'react';
 
-import { OverlapNotices } from './OverlapNotices';
-import { SessionFacts } from './SessionFacts';
-import { SessionFooter } from './SessionFooter';
-import { SessionHero } from './SessionHero';
-import { SessionStateNotice } from './SessionStateNotice';
-import { usePartyDraft } from '../../hooks/usePartyDraft';
+import { usePartyDraft } from '../../hooks/party/usePartyDraft';
 import { useServerTime } from '../../hooks/useServerTime';
 import { getMaxPartySize } from '../../utils/party/partyRules';
 import { getSessionAction } from '../../utils/schedule/sessionAction';
@@ -15,6 +10,12 @@ import { Screen } from '../Screen';
 import { StaleDataNotice } from '../StaleDataNotice';
 import { Text } from '../Text';
 import { PartySizeStepper } from '../waitlist/PartySizeStepper';
+
+import { OverlapNotices } from './OverlapNotices';
+import { SessionFacts } from './SessionFacts';
+import { SessionFooter } from './SessionFooter';
+import { SessionHero } from './SessionHero';
+import { SessionStateNotice } from './SessionStateNotice';
 
 /** Session detail for a `query` that has its session. */
 export function SessionDetail({ query }) {

@@ -1,4 +1,4 @@
-import { useWaivers } from '../../hooks/useWaivers';
+import { useWaivers } from '../../hooks/waivers/useWaivers';
 import { formatDayTime } from '../../utils/dateTime';
 import { formatDuration } from '../../utils/duration';
 import { getAvailabilityTag, isPrivateHire } from '../../utils/schedule/sessionState';

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useSessionActions } from '../../hooks/schedule/useSessionActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
-import { useSessionActions } from '../../hooks/useSessionActions';
 import { spacing } from '../../theme';
 import { describeBookingError } from '../../utils/party/partyErrors';
 import { describePriceBasis, describeSessionPrice } from '../../utils/schedule/sessionText';
+import { NamePromptSheet } from '../account/NamePromptSheet';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
-import { NamePromptSheet } from '../party/NamePromptSheet';
 import { ScreenFooter } from '../ScreenFooter';
 import { Text } from '../Text';
 

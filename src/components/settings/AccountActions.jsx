@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSignOut } from '../../hooks/useSignOut';
+import { useSignOut } from '../../hooks/auth/useAuthSession';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { ConfirmationSheet } from '../ConfirmationSheet';

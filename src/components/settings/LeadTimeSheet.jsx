@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { useUpdateNotificationPrefs } from '../../hooks/notifications/useNotifications';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useUpdateNotificationPrefs } from '../../hooks/useNotificationPrefs';
 import { pluralize } from '../../utils/text';
 import { Button } from '../Button';
 import { ErrorNotice } from '../ErrorNotice';

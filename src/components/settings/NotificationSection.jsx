@@ -1,6 +1,7 @@
-import { useNotificationPrefs } from '../../hooks/useNotificationPrefs';
+import { useNotificationPrefs } from '../../hooks/notifications/useNotifications';
 import { QueryFallback } from '../QueryFallback';
 import { SectionHeading } from '../SectionHeading';
+
 import { NotificationToggles } from './NotificationToggles';
 import { PushPermissionNotice } from './PushPermissionNotice';
 

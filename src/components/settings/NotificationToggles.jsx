@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
+import { useUpdateNotificationPrefs } from '../../hooks/notifications/useNotifications';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useUpdateNotificationPrefs } from '../../hooks/useNotificationPrefs';
 import { pluralize } from '../../utils/text';
 import { ErrorNotice } from '../ErrorNotice';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
 import { ToggleRow } from '../ToggleRow';
+
 import { LeadTimeSheet } from './LeadTimeSheet';
 
 /** Saves each change at once. A change shows while it is being saved, and reverts if that fails. */

@@ -1,4 +1,4 @@
-import { usePushPermission } from '../../hooks/usePushPermission';
+import { usePushPermission } from '../../hooks/notifications/usePushPermission';
 import { Notice } from '../Notice';
 
 /** Says how to allow push notifications. It renders nothing once they are allowed. */

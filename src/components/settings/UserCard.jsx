@@ -15,7 +15,7 @@ export function UserCard({ user }) {
         leading={<Avatar name={user.name} tone="brand" />}
         title={user.name || 'Add your name'}
         accessibilityHint="Opens your profile"
-        onPress={() => navigation.navigate('Profile')}
+        onPress={() => navigation.navigate('EditProfile')}
       >
         <Text
           isVerbatim

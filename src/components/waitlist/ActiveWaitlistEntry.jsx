@@ -1,8 +1,8 @@
-import { WaitlistFooter } from './WaitlistFooter';
+import { usePartyDraft } from '../../hooks/party/usePartyDraft';
+import { useSession } from '../../hooks/schedule/useSessions';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
-import { usePartyDraft } from '../../hooks/usePartyDraft';
-import { useSession } from '../../hooks/useSessions';
 import { getSessionDate } from '../../utils/schedule/scheduleDates';
+import { isPrivateHire } from '../../utils/schedule/sessionState';
 import { describeWaitlistTerms } from '../../utils/waitlist/waitlistText';
 import { PushPermissionPrompt } from '../notifications/PushPermissionPrompt';
 import { PartyEditor } from '../party/PartyEditor';
@@ -11,9 +11,10 @@ import { Screen } from '../Screen';
 import { StaleDataNotice } from '../StaleDataNotice';
 import { Text } from '../Text';
 import { TitleBar } from '../TitleBar';
+
+import { WaitlistFooter } from './WaitlistFooter';
 import { WaitlistSessionCard } from './WaitlistSessionCard';
 import { WaitlistStatus } from './WaitlistStatus';
-import { isPrivateHire } from '../../utils/schedule/sessionState';
 
 /** The Waitlist screen for a `query` whose entry is waiting or offered. */
 export function ActiveWaitlistEntry({ query, now }) {

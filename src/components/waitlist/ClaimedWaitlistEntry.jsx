@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useBooking } from '../../hooks/useBooking';
+import { useBooking } from '../../hooks/bookings/useBookings';
 import { EmptyView } from '../EmptyView';
 import { QueryFallback } from '../QueryFallback';
+
 import { EndedWaitlistEntry } from './EndedWaitlistEntry';
 
 /** Leads to whatever became of the booking that claimed `entry`. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
+import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { hasSessionStarted } from '../../utils/schedule/sessionState';
 import { EmptyView } from '../EmptyView';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useLeaveWaitlist } from '../../hooks/useWaitlist';
+import { useLeaveWaitlist } from '../../hooks/waitlist/useWaitlist';
 import { Button } from '../Button';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 

@@ -1,12 +1,13 @@
+import { useNamePrompt } from '../../hooks/account/useNamePrompt';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useNamePrompt } from '../../hooks/useNamePrompt';
-import { useClaimWaitlistOffer } from '../../hooks/useWaitlist';
+import { useClaimWaitlistOffer } from '../../hooks/waitlist/useWaitlist';
 import { describeBookingError } from '../../utils/party/partyErrors';
 import { describeClaim } from '../../utils/waitlist/waitlistText';
+import { NamePromptSheet } from '../account/NamePromptSheet';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
-import { NamePromptSheet } from '../party/NamePromptSheet';
 import { ScreenFooter } from '../ScreenFooter';
+
 import { LeaveWaitlistButton } from './LeaveWaitlistButton';
 
 /** Leaves a waiting or offered `entry`, or claims its offer with `companions`. */

@@ -1,13 +1,14 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useWaiverForm } from '../../hooks/useWaiverForm';
+import { useWaiverForm } from '../../hooks/waivers/useWaiverForm';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
 import { DiscardChangesSheet } from '../DiscardChangesSheet';
 import { Screen } from '../Screen';
 import { Tag } from '../Tag';
 import { TitleBar } from '../TitleBar';
+
 import { SignatureField } from './SignatureField';
 import { WaiverField } from './WaiverField';
 import { WaiverFormFooter } from './WaiverFormFooter';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 
-import { useWallet } from '../../hooks/useWallet';
+import { useWallet } from '../../hooks/wallet/useWallet';
 import { isEntitlementInactive } from '../../utils/wallet/entitlements';
 import { QueryView } from '../QueryView';
 import { RowGroup } from '../RowGroup';
@@ -9,6 +9,7 @@ import { ScreenScrollView } from '../ScreenScrollView';
 import { SectionHeading } from '../SectionHeading';
 import { Skeleton } from '../Skeleton';
 import { SkeletonList } from '../SkeletonList';
+
 import { EntitlementCard } from './EntitlementCard';
 import { InactiveEntitlementRow } from './InactiveEntitlementRow';
 import { PackExpiryNotice } from './PackExpiryNotice';

@@ -1,8 +1,9 @@
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
+import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { findSoleCategory, isEntitlementInactive } from '../../utils/wallet/entitlements';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
+
 import { EntitlementCard } from './EntitlementCard';
 import { OpenProductsButton } from './OpenProductsButton';
 

@@ -1,8 +1,9 @@
-import { useEntitlementUsages } from '../../hooks/useWallet';
+import { useEntitlementUsages } from '../../hooks/wallet/useWallet';
 import { formatMonth } from '../../utils/dateTime';
 import { Notice } from '../Notice';
 import { SectionedQueryList } from '../SectionedQueryList';
 import { SectionHeading } from '../SectionHeading';
+
 import { BalanceChangeRow } from './BalanceChangeRow';
 
 /** The orders that used or restored a pack or a voucher, below a `header` that `onRefresh` updates. */

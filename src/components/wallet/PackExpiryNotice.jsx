@@ -1,4 +1,4 @@
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
+import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { useServerTime } from '../../hooks/useServerTime';
 import {
   describePackExpiry,

@@ -9,8 +9,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { TitleBar } from '../../components/TitleBar';
-import { useAccountDeletionPreview } from '../../hooks/useAccountDeletionPreview';
-import { useDeleteAccount } from '../../hooks/useDeleteAccount';
+import { useAccountDeletionPreview, useDeleteAccount } from '../../hooks/account/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 export function DeleteAccountScreen() {

@@ -11,9 +11,8 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { TitleBar } from '../../components/TitleBar';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useUpdateAccount } from '../../hooks/account/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useUpdateAccount } from '../../hooks/useUpdateAccount';
 import { nameSchema, phoneSchema } from '../../utils/validation';
 
 const profileSchema = z.object({ name: nameSchema, phone: phoneSchema });

@@ -6,7 +6,7 @@ import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 async function editProfileField(label, text, routes) {
-  const app = await renderApp({ route: { name: 'Profile' }, routes });
+  const app = await renderApp({ route: { name: 'EditProfile' }, routes });
   await screen.findByDisplayValue('Maya Okafor');
   await userEvent.paste(screen.getByLabelText(label), text);
   return app;

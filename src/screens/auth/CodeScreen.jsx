@@ -12,11 +12,10 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
 import { TitleBar } from '../../components/TitleBar';
-import { useSendAuthCode } from '../../hooks/useSendAuthCode';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSendAuthCode, useSignIn } from '../../hooks/auth/useAuthSession';
 import { getServerTime } from '../../stores/clockStore';
 import { spacing } from '../../theme';
-import { AUTH_CODE_LENGTH } from '../../utils/authCode';
+import { AUTH_CODE_LENGTH } from '../../utils/auth/authCode';
 
 export function CodeScreen({ navigation, route }) {
   const { email } = route.params;

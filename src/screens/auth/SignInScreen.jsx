@@ -8,12 +8,12 @@ import { SignInHero } from '../../components/auth/SignInHero';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormTextField } from '../../components/FormTextField';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useSendAuthCode } from '../../hooks/useSendAuthCode';
-import { spacing } from '../../theme';
-import { Notice } from '../../components/Notice';
+import { useSendAuthCode } from '../../hooks/auth/useAuthSession';
 import { useAuthStore } from '../../stores/authStore';
+import { spacing } from '../../theme';
 import { describeError } from '../../utils/errorMessages';
 import { emailSchema } from '../../utils/validation';
 

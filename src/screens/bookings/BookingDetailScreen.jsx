@@ -11,7 +11,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TicketSkeleton } from '../../components/TicketSkeleton';
 import { TitleBar } from '../../components/TitleBar';
-import { useBooking } from '../../hooks/useBooking';
+import { useBooking } from '../../hooks/bookings/useBookings';
 import { useServerTime } from '../../hooks/useServerTime';
 import { canCancelBooking, hasReceipt, isBookingUpcoming } from '../../utils/bookings/bookingRules';
 

@@ -11,11 +11,14 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { SectionedQueryList } from '../../components/SectionedQueryList';
 import { SessionSummary } from '../../components/SessionSummary';
 import { TitleBar } from '../../components/TitleBar';
-import { useBooking, useRescheduleBooking } from '../../hooks/useBooking';
+import {
+  useBooking,
+  useRescheduleBooking,
+  useRescheduleOptions,
+} from '../../hooks/bookings/useBookings';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRescheduleOptions } from '../../hooks/useRescheduleOptions';
 import { useServerTime } from '../../hooks/useServerTime';
-import { describeRescheduleError } from '../../utils/bookings/bookingMessages';
+import { describeRescheduleError } from '../../utils/bookings/bookingText';
 import { formatDay, formatInlineDayTime } from '../../utils/dateTime';
 
 /** Moves a booking to another time of the same title and price. */

@@ -8,8 +8,8 @@ import { PageHeading } from '../../components/PageHeading';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
+import { useBusinesses } from '../../hooks/businesses/useBusinesses';
 import { useUserCache } from '../../hooks/useApiCache';
-import { useBusinesses } from '../../hooks/useBusinesses';
 
 export function BusinessPickerScreen({ navigation }) {
   const userCache = useUserCache();

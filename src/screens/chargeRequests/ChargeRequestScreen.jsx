@@ -4,10 +4,10 @@ import { ChargeRequestSkeleton } from '../../components/chargeRequests/ChargeReq
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
-import { useChargeDecision } from '../../hooks/useChargeRequests';
+import { useChargeDecision } from '../../hooks/chargeRequests/useChargeDecision';
 import { useScrollToTopRef } from '../../hooks/useScrollToTopRef';
 import { useServerTime } from '../../hooks/useServerTime';
-import { getChargeStatus } from '../../utils/chargeRequests';
+import { getChargeStatus } from '../../utils/chargeRequests/chargeRequests';
 
 export function ChargeRequestScreen({ route }) {
   const decision = useChargeDecision(route.params.chargeRequestId);

@@ -3,10 +3,10 @@ import { EmptyView } from '../../components/EmptyView';
 import { Screen } from '../../components/Screen';
 import { SectionedQueryList } from '../../components/SectionedQueryList';
 import { TitleBar } from '../../components/TitleBar';
+import { useChargeRequests } from '../../hooks/chargeRequests/useChargeRequests';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
-import { useChargeRequests } from '../../hooks/useChargeRequests';
 import { useServerTime } from '../../hooks/useServerTime';
-import { getChargeStatus, sortPendingFirst } from '../../utils/chargeRequests';
+import { getChargeStatus, sortPendingFirst } from '../../utils/chargeRequests/chargeRequests';
 
 export function ChargeRequestsScreen({ navigation }) {
   const business = useActiveBusiness();

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { TicketSkeleton } from '../../components/TicketSkeleton';
 import { EntitlementCard } from '../../components/wallet/EntitlementCard';
-import { useOrder } from '../../hooks/useOrders';
+import { useOrder } from '../../hooks/orders/useOrders';
 
 const VOUCHER_CONTENT = {
   title: 'Ready to give',

@@ -4,8 +4,8 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonList } from '../../components/SkeletonList';
-import { useHome } from '../../hooks/useHome';
-import { useWallet } from '../../hooks/useWallet';
+import { useHome } from '../../hooks/home/useHome';
+import { useWallet } from '../../hooks/wallet/useWallet';
 
 export function HomeScreen() {
   const homeQuery = useHome();

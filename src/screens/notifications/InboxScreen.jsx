@@ -5,13 +5,13 @@ import { InboxItem } from '../../components/notifications/InboxItem';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
-import { useBusinesses } from '../../hooks/useBusinesses';
+import { useBusinesses } from '../../hooks/businesses/useBusinesses';
 import {
   useHasUnreadNotifications,
   useMarkNotificationsRead,
   useNotifications,
-} from '../../hooks/useNotifications';
-import { useOpenNotification } from '../../hooks/useOpenNotification';
+} from '../../hooks/notifications/useNotifications';
+import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
 import { useServerTime } from '../../hooks/useServerTime';
 
 /** Waits until the user leaves, so that new notifications stay marked while they are being read. */

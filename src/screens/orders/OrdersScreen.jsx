@@ -3,8 +3,8 @@ import { OrderRow } from '../../components/orders/OrderRow';
 import { Screen } from '../../components/Screen';
 import { SectionedQueryList } from '../../components/SectionedQueryList';
 import { TitleBar } from '../../components/TitleBar';
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
-import { useOrders } from '../../hooks/useOrders';
+import { useOrders } from '../../hooks/orders/useOrders';
+import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { formatMonth } from '../../utils/dateTime';
 
 /** Paid and refunded orders by month, newest first. */

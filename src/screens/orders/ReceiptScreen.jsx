@@ -6,11 +6,11 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TicketSkeleton } from '../../components/TicketSkeleton';
 import { TitleBar } from '../../components/TitleBar';
+import { useBooking } from '../../hooks/bookings/useBookings';
+import { useOrder } from '../../hooks/orders/useOrders';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
-import { useBooking } from '../../hooks/useBooking';
-import { useOrder } from '../../hooks/useOrders';
 import { useServices } from '../../hooks/useServices';
-import { createReceipt, formatReceiptText } from '../../utils/receipts';
+import { createReceipt, formatReceiptText } from '../../utils/orders/receipts';
 
 /** An order's lines, payments and refunds, which the user can share as text. */
 export function ReceiptScreen({ navigation, route }) {

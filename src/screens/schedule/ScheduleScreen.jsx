@@ -1,14 +1,14 @@
+import { NamePromptSheet } from '../../components/account/NamePromptSheet';
 import { BusinessHeader } from '../../components/BusinessHeader';
-import { NamePromptSheet } from '../../components/party/NamePromptSheet';
 import { CategoryChips } from '../../components/schedule/CategoryChips';
 import { DateStrip } from '../../components/schedule/DateStrip';
 import { HoldFailureSheet } from '../../components/schedule/HoldFailureSheet';
 import { ScheduleList } from '../../components/schedule/ScheduleList';
 import { Screen } from '../../components/Screen';
-import { useHome } from '../../hooks/useHome';
-import { useNamePrompt } from '../../hooks/useNamePrompt';
-import { useScheduleFilter } from '../../hooks/useScheduleFilter';
-import { useStartCheckout } from '../../hooks/useStartCheckout';
+import { useNamePrompt } from '../../hooks/account/useNamePrompt';
+import { useStartCheckout } from '../../hooks/checkout/useStartCheckout';
+import { useHome } from '../../hooks/home/useHome';
+import { useScheduleFilter } from '../../hooks/schedule/useScheduleFilter';
 import { getSessionDate } from '../../utils/schedule/scheduleDates';
 
 export function ScheduleScreen({ navigation }) {

@@ -4,7 +4,7 @@ import { SessionDetail } from '../../components/session/SessionDetail';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonList } from '../../components/SkeletonList';
 import { TitleBar } from '../../components/TitleBar';
-import { useSession } from '../../hooks/useSessions';
+import { useSession } from '../../hooks/schedule/useSessions';
 
 /** Takes `sessionId`, and optionally the `date` whose cached schedule already has the session. */
 export function SessionDetailScreen({ route }) {

@@ -8,7 +8,7 @@ import { NotificationSection } from '../../components/settings/NotificationSecti
 import { UserCard } from '../../components/settings/UserCard';
 import { SkeletonList } from '../../components/SkeletonList';
 import { TitleBar } from '../../components/TitleBar';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
 import { useUserCache } from '../../hooks/useApiCache';
 
 /** The Settings tab, and the `AccountSettings` route that the picker opens without a business. */

@@ -7,7 +7,7 @@ import { EndedWaitlistEntry } from '../../components/waitlist/EndedWaitlistEntry
 import { WaitlistSessionCard } from '../../components/waitlist/WaitlistSessionCard';
 import { WaitlistSkeleton } from '../../components/waitlist/WaitlistSkeleton';
 import { useServerTime } from '../../hooks/useServerTime';
-import { useWaitlistEntry } from '../../hooks/useWaitlist';
+import { useWaitlistEntry } from '../../hooks/waitlist/useWaitlist';
 import { getWaitlistState } from '../../utils/waitlist/waitlistState';
 
 const COUNTDOWN_INTERVAL_MS = 1000;

@@ -2,7 +2,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { SignedWaiverContent } from '../../components/waivers/SignedWaiverContent';
-import { useWaiverSignature } from '../../hooks/useWaivers';
+import { useWaiverSignature } from '../../hooks/waivers/useWaivers';
 
 /** What the user signed, in the wording of the version that they signed. */
 export function SignedWaiverScreen({ route }) {

@@ -3,7 +3,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { VersionedWaiverForm } from '../../components/waivers/VersionedWaiverForm';
-import { useWaivers, useWaiverSignature } from '../../hooks/useWaivers';
+import { useWaivers, useWaiverSignature } from '../../hooks/waivers/useWaivers';
 
 /**
  * Loads a waiver and the user's earlier answers for signing. With the route parameter

@@ -3,9 +3,9 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { WaiverSection } from '../../components/waivers/WaiverSection';
+import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
-import { useWaivers } from '../../hooks/useWaivers';
+import { useWaivers } from '../../hooks/waivers/useWaivers';
 import { toWaiverStatus } from '../../utils/waivers/waiverStatus';
 
 /** The business's waivers: those to sign, then those signed. */

@@ -9,8 +9,8 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { StaleDataNotice } from '../../components/StaleDataNotice';
 import { BalanceCards } from '../../components/wallet/BalanceCards';
 import { BalanceChangeRow } from '../../components/wallet/BalanceChangeRow';
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
-import { useLedgerEntries, useWallet } from '../../hooks/useWallet';
+import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
+import { useLedgerEntries, useWallet } from '../../hooks/wallet/useWallet';
 import { formatMonth } from '../../utils/dateTime';
 
 const KIND_OPTIONS = [

@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { EntitlementOverview } from '../../components/wallet/EntitlementOverview';
 import { EntitlementUsageList } from '../../components/wallet/EntitlementUsageList';
-import { useWallet } from '../../hooks/useWallet';
+import { useWallet } from '../../hooks/wallet/useWallet';
 import { describeEntitlementType } from '../../utils/wallet/entitlements';
 
 /** An entitlement's terms and, for one with a balance, the orders that used or restored it. */

@@ -7,9 +7,9 @@ import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TitleBar } from '../../components/TitleBar';
 import { ProductCard } from '../../components/wallet/ProductCard';
+import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
-import { useCreateProductOrder, useProducts } from '../../hooks/useProducts';
+import { useCreateProductOrder, useProducts } from '../../hooks/wallet/useProducts';
 import { describeProductOrderError, groupProducts } from '../../utils/wallet/products';
 
 /** What the business sells, by type, starting with the optional route parameter `firstType`. */

@@ -8,7 +8,7 @@ import { EntitlementList } from '../../components/wallet/EntitlementList';
 import { OpenProductsButton } from '../../components/wallet/OpenProductsButton';
 import { VoucherCodeForm } from '../../components/wallet/VoucherCodeForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useAddVoucher } from '../../hooks/useWallet';
+import { useAddVoucher } from '../../hooks/wallet/useWallet';
 
 /** The Wallet's vouchers, with the sheet that adds one by its code. */
 export function VouchersTab({ navigation }) {

@@ -1,6 +1,6 @@
 import { ICalCalendar } from 'ical-generator';
 
-import { formatBusinessAddress } from '../businessAddress';
+import { formatBusinessAddress } from '../businesses/businessAddress';
 
 /** Returns what a calendar stores about `booking`. It omits the check-in code: calendars are shared. */
 export function createCalendarEvent(booking, business) {

@@ -1,7 +1,7 @@
 import { isBefore } from 'date-fns/isBefore';
 
-import { describeCancellationReason } from '../bookings/bookingMessages';
 import { findUnpaidCaller } from '../bookings/bookingRules';
+import { describeCancellationReason } from '../bookings/bookingText';
 
 const REFUND_MESSAGE = 'Your payment arrived too late, and is being refunded to your card in full.';
 

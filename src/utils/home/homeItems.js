@@ -1,5 +1,5 @@
 import { isBookingUpcoming } from '../bookings/bookingRules';
-import { getChargeStatus } from '../chargeRequests';
+import { getChargeStatus } from '../chargeRequests/chargeRequests';
 import { getWaitlistState } from '../waitlist/waitlistState';
 
 /** Returns `home` without what has ended by `now`. A cached copy can be days old while offline. */

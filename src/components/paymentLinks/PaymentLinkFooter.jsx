@@ -1,0 +1,30 @@
+import { useOpenBusiness } from '../../hooks/businesses/useOpenBusiness';
+import { useAcceptPaymentLink } from '../../hooks/paymentLinks/usePaymentLinks';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Button } from '../Button';
+import { ErrorNotice } from '../ErrorNotice';
+import { ScreenFooter } from '../ScreenFooter';
+
+export function PaymentLinkFooter({ token, business }) {
+  const isOnline = useIsOnline();
+  const openBusiness = useOpenBusiness();
+  const acceptance = useAcceptPaymentLink();
+
+  function openCheckout({ orderId }) {
+    openBusiness(business, { name: 'Checkout', params: { orderId } });
+  }
+
+  return (
+    <ScreenFooter
+      caption={isOnline ? 'You’ll see the total before you pay' : 'Paying needs a connection'}
+    >
+      <ErrorNotice error={acceptance.error} />
+      <Button
+        label="Continue to checkout"
+        isLoading={acceptance.isPending}
+        isDisabled={!isOnline}
+        onPress={() => acceptance.mutate(token, { onSuccess: openCheckout })}
+      />
+    </ScreenFooter>
+  );
+}

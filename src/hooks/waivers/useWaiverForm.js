@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm } from 'react-hook-form';
+
+import {
+  convertInputsToAnswers,
+  createInitialInputs,
+  createWaiverFormSchema,
+} from '../../utils/waivers/waiverAnswers';
+
+import { useSignWaiver } from './useWaivers';
+
+/** Holds the answers and the signature for one version of a `waiver`, and submits them. */
+export function useWaiverForm(waiver, { prefill, onSigned }) {
+  const signing = useSignWaiver(waiver.id);
+  const { control, formState, getValues, handleSubmit } = useForm({
+    resolver: zodResolver(createWaiverFormSchema(waiver.fields)),
+    defaultValues: {
+      inputs: createInitialInputs(waiver.fields, prefill),
+      signature: { mode: 'drawn', content: '' },
+    },
+  });
+  const { dirtyFields } = formState;
+  const isEdited = Boolean(
+    prefill?.isDraft || dirtyFields.inputs?.some(Boolean) || dirtyFields.signature?.content,
+  );
+
+  // An effect runs after the render in which `hasUnsavedInput` is false, so `onSigned` can navigate.
+  const notifySigned = useEffectEvent(onSigned);
+  useEffect(() => {
+    if (signing.isSuccess) {
+      notifySigned();
+    }
+  }, [signing.isSuccess]);
+
+  function signValidForm({ inputs, signature }) {
+    signing.mutate({
+      version: waiver.version,
+      answers: convertInputsToAnswers(waiver.fields, inputs),
+      signature,
+    });
+  }
+
+  return {
+    control,
+    error: signing.error,
+    isSubmitting: signing.isPending,
+    hasUnsavedInput: isEdited && !signing.isSuccess,
+    getInputs: () => getValues('inputs'),
+    submitForm: (onInvalid) => handleSubmit(signValidForm, onInvalid)(),
+  };
+}
