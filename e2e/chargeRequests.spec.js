@@ -26,7 +26,7 @@ test.describe('acceptance check 8: a charge request against credit', () => {
     expect(ledgerEntries).toMatchObject([{ delta: 4400 }]);
   });
 
-  test('lowers the balance and enters the statement when it is approved', async ({ page }) => {
+  test('lowers the balance and lists a ledger entry when it is approved', async ({ page }) => {
     await pressApprove(page);
     await page.getByRole('button', { name: 'Done' }).click();
 

@@ -18,8 +18,8 @@ export function createMockServices({ credentials, isConnected }) {
   const openedMessages = createEmitter();
 
   const services = {
-    brightness: { raise: mockResolving(), restore: mockResolving() },
-    calendar: { addEvent: mockResolving('added') },
+    brightness: { raise: createAsyncMock(), restore: createAsyncMock() },
+    calendar: { addEvent: createAsyncMock('added') },
     connectivity: {
       onChange(handler) {
         handler(state.isConnected);
@@ -27,21 +27,20 @@ export function createMockServices({ credentials, isConnected }) {
       },
     },
     haptics: {
-      notifySuccess: mockResolving(),
-      notifyError: mockResolving(),
-      notifySelection: mockResolving(),
+      notifySuccess: createAsyncMock(),
+      notifyError: createAsyncMock(),
     },
-    links: { onOpen: openedUrls.subscribe, openSettings: mockResolving() },
+    links: { onOpen: openedUrls.subscribe, openSettings: createAsyncMock() },
     push: {
-      getPermission: mockResolving('undetermined'),
-      requestPermission: mockResolving('granted'),
-      register: mockResolving({ platform: 'ios', pushToken: 'push-token' }),
-      unregister: mockResolving(),
+      getPermission: createAsyncMock('undetermined'),
+      requestPermission: createAsyncMock('granted'),
+      register: createAsyncMock({ platform: 'ios', pushToken: 'push-token' }),
+      unregister: createAsyncMock(),
       onMessage: receivedMessages.subscribe,
       onOpen: openedMessages.subscribe,
     },
-    screenReader: { isEnabled: mockResolving(false) },
-    sharing: { shareText: mockResolving(), shareFile: mockResolving(), deleteFiles: jest.fn() },
+    screenReader: { isEnabled: createAsyncMock(false) },
+    sharing: { shareText: createAsyncMock(), shareFile: createAsyncMock(), deleteFiles: jest.fn() },
     tokenStorage: {
       load: async () => state.credentials,
       async save(newCredentials) {
@@ -68,6 +67,6 @@ export function createMockServices({ credentials, isConnected }) {
   return { services, phone };
 }
 
-function mockResolving(value) {
+function createAsyncMock(value) {
   return jest.fn().mockResolvedValue(value);
 }

@@ -26,7 +26,6 @@ export const browserServices = {
   haptics: {
     notifySuccess: createRecorder('haptics.notifySuccess'),
     notifyError: createRecorder('haptics.notifyError'),
-    notifySelection: createRecorder('haptics.notifySelection'),
   },
   links: {
     // The page's path stands in for a link that launches the app: /pay/<token>.

@@ -55,7 +55,7 @@ async function createVoucherCode({ staff, business }) {
 async function reviseWaivers({ staff }) {
   const { items: waivers } = await staff.get('/staff/waivers');
   if (waivers.length === 0) {
-    throw new Error('This place has no forms.');
+    throw new Error('The business has no waivers.');
   }
   for (const { id, title, body, fields } of waivers) {
     await staff.put(`/staff/waivers/${id}`, { title, body, fields });

@@ -1,8 +1,9 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { advanceClock } from './advanceClock';
 import { bookSession, createUser, linkUser } from '../api/customers';
+
+import { advanceClock } from './advanceClock';
 
 export const SESSION_ACTIONS = [
   { title: 'Fill it', run: fillSession },
@@ -13,7 +14,7 @@ export const SESSION_ACTIONS = [
   { title: 'Check this customer in at the desk', run: checkInCustomer },
 ];
 
-/** Books each remaining place for a new customer. */
+/** Books new customers until `remainingCapacity` is 0. */
 async function fillSession({ devApi, staff, business, sessionId }) {
   while ((await getSession(staff, sessionId)).remainingCapacity > 0) {
     const user = await createUser(devApi, { name: 'Walk-in customer' });

@@ -26,10 +26,10 @@ test('long names while offline', async ({ page, backend }) => {
 });
 
 test('an account with nothing to lose', async ({ page, customer }) => {
-  const releaseRequests = await stallRequests(page, 'GET /account/deletion-preview');
+  const resumeRequests = await stallRequests(page, 'GET /account/deletion-preview');
   await openDeletionPreview(page, customer);
   await captureLoadingState(page, 'delete-account-loading');
 
-  await releaseRequests();
+  await resumeRequests();
   await captureState(page, 'delete-account-empty', 'This can’t be undone');
 });

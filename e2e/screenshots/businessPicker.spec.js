@@ -35,11 +35,11 @@ test('search', async ({ page, backend, business }) => {
   await signIn(page, await backend.createUser());
   await captureState(page, 'picker-empty', 'No places yet');
 
-  const releaseRequests = await stallRequests(page, 'GET /businesses');
+  const resumeRequests = await stallRequests(page, 'GET /businesses');
   await searchBusinesses(page, business.town);
   await captureLoadingState(page, 'picker-loading');
 
-  await releaseRequests();
+  await resumeRequests();
   await page.getByText(business.name).first().waitFor();
   await captureState(page, 'picker-search', 'Your places');
 

@@ -31,10 +31,10 @@ test('Home without content', async ({ page, customer }) => {
   await captureState(page, 'home-error', 'Something went wrong');
 
   await stopFailing();
-  const releaseRequests = await stallRequests(page, 'GET /home');
+  const resumeRequests = await stallRequests(page, 'GET /home');
   await page.getByRole('button', { name: 'Retry' }).click();
   await captureLoadingState(page, 'home-loading');
 
-  await releaseRequests();
+  await resumeRequests();
   await captureState(page, 'home-empty', 'Nothing booked');
 });

@@ -31,10 +31,10 @@ test('an inbox without content', async ({ page, customer }) => {
   await captureState(page, 'inbox-error', 'Something went wrong');
 
   await stopFailing();
-  const releaseRequests = await stallRequests(page, 'GET /notifications');
+  const resumeRequests = await stallRequests(page, 'GET /notifications');
   await page.getByRole('button', { name: 'Retry' }).click();
   await captureLoadingState(page, 'inbox-loading');
 
-  await releaseRequests();
+  await resumeRequests();
   await captureState(page, 'inbox-empty', 'No messages yet');
 });

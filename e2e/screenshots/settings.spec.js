@@ -30,11 +30,11 @@ test('Settings without a business', async ({ page, backend }) => {
   await captureState(page, 'settings-error', 'Something went wrong');
 
   await stopFailing();
-  const releaseRequests = await stallRequests(page, 'GET /notification-prefs');
+  const resumeRequests = await stallRequests(page, 'GET /notification-prefs');
   await page.getByRole('button', { name: 'Retry' }).click();
   await captureLoadingState(page, 'settings-loading');
 
-  await releaseRequests();
+  await resumeRequests();
   await setPhonePermissions(page, { push: 'denied' });
   await captureState(page, 'settings-push-denied', 'Confirmations');
 

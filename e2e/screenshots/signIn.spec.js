@@ -21,11 +21,11 @@ test('code', async ({ page, backend }) => {
   await enterAuthCode(page, '481');
   await captureState(page, 'code', 'Check your email');
 
-  const releaseRequests = await stallRequests(page, 'POST /auth/verify');
+  const resumeRequests = await stallRequests(page, 'POST /auth/verify');
   await enterAuthCode(page, '481902');
   await captureState(page, 'code-submitting', 'Signing in');
 
-  await releaseRequests();
+  await resumeRequests();
   await captureState(page, 'code-wrong', 'Code didn’t work');
 
   await failRequests(page, 'POST /auth/verify', { status: 429, code: 'rate_limited' });

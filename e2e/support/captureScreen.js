@@ -33,19 +33,19 @@ function waitForNextPaint() {
   return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 }
 
-/** Captures until two pictures in a row are equal, because a resize takes several layout passes. */
+/** Captures until two screenshots in a row are equal, because a resize takes several layout passes. */
 async function saveStableScreenshot(page, path) {
-  let previousPicture;
+  let previousScreenshot;
   for (let count = 0; count < MAX_CAPTURE_COUNT; count += 1) {
-    const picture = await page.screenshot({
+    const screenshot = await page.screenshot({
       path,
       animations: 'disabled',
       style: HIDE_FAST_REFRESH_CSS,
     });
-    if (previousPicture?.equals(picture)) {
+    if (previousScreenshot?.equals(screenshot)) {
       return;
     }
-    previousPicture = picture;
+    previousScreenshot = screenshot;
   }
 }
 

@@ -16,7 +16,7 @@ const REJECTION_CLOSE_CODES = [4401, 4403];
  * @param {string} [options.businessId]
  * @param {(event: Schemas['LiveEvent']) => void} options.onEvent
  * @param {(reason: {isRejected: boolean}) => void} options.onDisconnect
- * @returns {() => void} Closes the connection for good.
+ * @returns {() => void} Closes the connection and stops reconnecting.
  */
 export function openLiveConnection({ server, token, businessId, onEvent, onDisconnect }) {
   let socket;

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../theme';
+
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A labelled checkbox with its validation `error` below. */
-export function Checkbox({ label, value, onChange, error, isDisabled = false }) {
+export function Checkbox({ label, value, onChange, error }) {
   const uncheckedColor = error ? 'onErrorContainer' : 'inputBorder';
 
   return (
@@ -15,7 +16,6 @@ export function Checkbox({ label, value, onChange, error, isDisabled = false }) 
       <Touchable
         role="checkbox"
         aria-checked={Boolean(value)}
-        isDisabled={isDisabled}
         onPress={() => onChange(!value)}
         style={styles.row}
       >

@@ -3,12 +3,13 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, sizes, spacing } from '../theme';
+
 import { HeroStatusBar } from './HeroStatusBar';
 import { ScreenScrollView } from './ScreenScrollView';
 
 /**
  * The scaffold of every screen: safe areas, a scrolling body and a footer above the keyboard. Other
- * props, such as `onRefresh`, `scrollEnabled` and `ref`, go to the `ScreenScrollView`.
+ * props, such as `onRefresh` and `ref`, go to the `ScreenScrollView`.
  *
  * @param {object} props
  * @param {import('react').ReactNode} [props.header] Stays above the body.

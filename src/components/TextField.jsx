@@ -12,6 +12,7 @@ import {
   useTheme,
   verbatimTextStyle,
 } from '../theme';
+
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { SheetContext } from './SheetContext';
@@ -105,7 +106,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
-  // The padding gives up what the border gains, so that the text does not move on focus.
+  // The smaller padding offsets the wider border, so that the text does not move on focus.
   focusedFrame: { borderWidth: 2, borderColor: colors.control, paddingHorizontal: spacing.m - 1 },
   invalidFrame: { borderColor: colors.onErrorContainer },
   readOnlyFrame: { borderColor: colors.border, backgroundColor: colors.surfaceVariant },

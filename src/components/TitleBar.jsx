@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { BackButton } from './BackButton';
 import { Text } from './Text';
 
 /** The header of a pushed screen: the back button, a `title`, and a `trailing` tag or button. */
-export function TitleBar({ title, trailing, onBack }) {
+export function TitleBar({ title, trailing }) {
   return (
     <View style={styles.bar}>
-      <BackButton onPress={onBack} />
+      <BackButton />
       <View style={styles.title}>
         {Boolean(title) && (
           <Text role="heading" variant="title" numberOfLines={2}>

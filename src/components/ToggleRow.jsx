@@ -2,17 +2,18 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createThemedStyles, radius } from '../theme';
+
 import { ListRow } from './ListRow';
 
 const THUMB_SIZE = 24;
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 const TRACK_PADDING = 3;
 
 /** A `ListRow` that is a switch: pressing anywhere on it calls `onChange(!value)`. */
 export function ToggleRow({ value, onChange, isDisabled = false, ...rowProps }) {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
+    transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: 160 }) }],
   }));
 
   return (
@@ -33,7 +34,7 @@ export function ToggleRow({ value, onChange, isDisabled = false, ...rowProps }) 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    width: THUMB_SIZE + THUMB_OFFSET + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
     borderRadius: radius.chip,
     backgroundColor: colors.inputBorder,

@@ -3,7 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { pluralize } from './text';
 
 /** "50 min" below two hours, then "2 h" or "2 h 30 min". */
-export function formatDuration(startsAt, endsAt) {
+export function formatTimeSpan(startsAt, endsAt) {
   const totalMinutes = differenceInMinutes(endsAt, startsAt);
   if (totalMinutes < 120) {
     return `${totalMinutes} min`;

@@ -1,12 +1,12 @@
-import { formatCountdown, formatDuration, formatTimeUntil } from './duration';
+import { formatCountdown, formatTimeSpan, formatTimeUntil } from './duration';
 
-describe('formatDuration', () => {
+describe('formatTimeSpan', () => {
   it.each([
     ['2027-01-14T19:30:00Z', '90 min'],
     ['2027-01-14T20:00:00Z', '2 h'],
     ['2027-01-14T20:30:00Z', '2 h 30 min'],
   ])('formats 18:00 to %s as "%s"', (endsAt, expected) => {
-    expect(formatDuration('2027-01-14T18:00:00Z', endsAt)).toBe(expected);
+    expect(formatTimeSpan('2027-01-14T18:00:00Z', endsAt)).toBe(expected);
   });
 });
 

@@ -10,7 +10,7 @@ export const createWaiverField = defineFactory({
   required: true,
 });
 
-export const createWaiverContent = defineFactory({
+const createWaiverContent = defineFactory({
   title: 'Health declaration',
   body: 'I take part at my own risk.',
   fields: [createWaiverField()],

@@ -13,9 +13,9 @@ const resolver = zodResolver(z.object({ name: nameSchema }));
 
 /** Asks a new user for their name and saves it to the account. See `useNamePrompt`. */
 export function NamePromptSheet({ isOpen, onClose, onSaved }) {
-  const updateAccount = useUpdateAccount();
+  const updateMutation = useUpdateAccount();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { name: '' } });
-  const submitName = handleSubmit((values) => updateAccount.mutate(values, { onSuccess: onSaved }));
+  const submitName = handleSubmit((values) => updateMutation.mutate(values, { onSuccess: onSaved }));
 
   return (
     <Sheet
@@ -32,11 +32,11 @@ export function NamePromptSheet({ isOpen, onClose, onSaved }) {
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitName}
       />
-      <ErrorNotice error={updateAccount.error} />
-      <Button label="Continue" isLoading={updateAccount.isPending} onPress={submitName} />
+      <ErrorNotice error={updateMutation.error} />
+      <Button label="Continue" isLoading={updateMutation.isPending} onPress={submitName} />
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ const RESEND_INTERVAL_MS = 30_000;
 
 /** Counts down from `sentAt`, in server time, and then offers a new code. */
 export function ResendCodeLink({ sentAt, isSending, onPress }) {
-  const remainingMs = sentAt + RESEND_INTERVAL_MS - useServerTime(1000);
+  const remainingMs = sentAt + RESEND_INTERVAL_MS - useServerTime(1_000);
   if (remainingMs <= 0) {
     return <TextLink label="Send a new code" isDisabled={isSending} onPress={onPress} />;
   }

@@ -10,7 +10,7 @@ import { CancellationPreview } from './CancellationPreview';
 export function CancellationSheet({ booking, onClose }) {
   const isOnline = useIsOnline();
   const previewQuery = useCancellationPreview(booking.id);
-  const cancellation = useCancelBooking(booking);
+  const cancelMutation = useCancelBooking(booking);
   const preview = previewQuery.data;
   const verb = booking.isBooker ? 'Cancel' : 'Leave';
   const isRefundExpected = Boolean(preview?.isRefundable);
@@ -30,11 +30,11 @@ export function CancellationSheet({ booking, onClose }) {
       confirmLabel={isPaymentForfeited ? `${verb} without a refund` : `${verb} booking`}
       cancelLabel="Keep it"
       onConfirm={() =>
-        cancellation.mutate({ isRefundExpected }, { onSuccess: onClose, onError: handleError })
+        cancelMutation.mutate({ isRefundExpected }, { onSuccess: onClose, onError: handleError })
       }
-      isLoading={cancellation.isPending}
+      isLoading={cancelMutation.isPending}
       isDisabled={!isOnline || !preview || previewQuery.isFetching}
-      error={cancellation.error}
+      error={cancelMutation.error}
     >
       <QueryView
         query={previewQuery}

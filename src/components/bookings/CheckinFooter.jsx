@@ -20,13 +20,13 @@ export function CheckinFooter({ booking }) {
   const navigation = useNavigation();
   const { shouldCheckIn } = useRoute().params;
   const isOnline = useIsOnline();
-  const now = useServerTime(1000);
-  const checkin = useCheckIn(booking.id);
-  const isBlockedByWaiver = checkin.error?.code === 'waiver_unsigned';
+  const now = useServerTime(1_000);
+  const checkinMutation = useCheckIn(booking.id);
+  const isBlockedByWaiver = checkinMutation.error?.code === 'waiver_unsigned';
 
   const resumeCheckin = useEffectEvent(() => {
     navigation.setParams({ shouldCheckIn: false });
-    checkin.mutate();
+    checkinMutation.mutate();
   });
 
   useEffect(() => {
@@ -36,7 +36,7 @@ export function CheckinFooter({ booking }) {
   }, [shouldCheckIn]);
 
   function openWaiverForm(waiverId) {
-    checkin.reset();
+    checkinMutation.reset();
     navigation.navigate('WaiverForm', { waiverId, checkinBookingId: booking.id });
   }
 
@@ -46,19 +46,19 @@ export function CheckinFooter({ booking }) {
     >
       {isBlockedByWaiver ? (
         <UnsignedWaiversSheet
-          waiverIds={checkin.error.details.waiverIds}
+          waiverIds={checkinMutation.error.details.waiverIds}
           booking={booking}
           onSign={openWaiverForm}
-          onClose={checkin.reset}
+          onClose={checkinMutation.reset}
         />
       ) : (
-        <ErrorNotice error={checkin.error} />
+        <ErrorNotice error={checkinMutation.error} />
       )}
       <Button
         label="Check in"
-        isLoading={checkin.isPending}
+        isLoading={checkinMutation.isPending}
         isDisabled={!isOnline || getCheckinWindowState(booking, now) !== 'open'}
-        onPress={() => checkin.mutate()}
+        onPress={() => checkinMutation.mutate()}
       />
     </ScreenFooter>
   );

@@ -18,11 +18,11 @@ export function BusinessSearchResults({ searchText, onClearSearch }) {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const searchQuery = useBusinessSearch(searchText);
-  const link = useLinkBusiness();
+  const linkMutation = useLinkBusiness();
   const openBusiness = useOpenBusiness();
 
   function renderStatus(business) {
-    if (link.isPending && link.variables === business.id) {
+    if (linkMutation.isPending && linkMutation.variables === business.id) {
       return <ActivityIndicator aria-label="Opening" color={colors.link} />;
     }
     return business.isLinked ? (
@@ -49,7 +49,7 @@ export function BusinessSearchResults({ searchText, onClearSearch }) {
     >
       {(businesses) => (
         <>
-          <ErrorNotice error={link.error} />
+          <ErrorNotice error={linkMutation.error} />
           <RowGroup>
             {businesses.map((business) => (
               <ListRow
@@ -60,7 +60,7 @@ export function BusinessSearchResults({ searchText, onClearSearch }) {
                 trailing={renderStatus(business)}
                 isDisabled={!isOnline}
                 onPress={() =>
-                  link.mutate(business.id, {
+                  linkMutation.mutate(business.id, {
                     onSuccess: (linkedBusiness) => openBusiness(linkedBusiness),
                   })
                 }

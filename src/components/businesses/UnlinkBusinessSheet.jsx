@@ -12,14 +12,14 @@ import { SelectableRow } from '../SelectableRow';
 /** Lets the user choose one of `businesses` and remove it from their list. It is open while mounted. */
 export function UnlinkBusinessSheet({ businesses, onClose }) {
   const isOnline = useIsOnline();
-  const unlink = useUnlinkBusiness();
+  const unlinkMutation = useUnlinkBusiness();
   const [selectedId, setSelectedId] = useState(null);
   const selectedBusiness = businesses.find(({ id }) => id === selectedId);
   const isBlocked =
-    Boolean(selectedBusiness?.nextBooking) || unlink.error?.code === 'invalid_state';
+    Boolean(selectedBusiness?.nextBooking) || unlinkMutation.error?.code === 'invalid_state';
 
   function selectBusiness(business) {
-    unlink.reset();
+    unlinkMutation.reset();
     setSelectedId(business.id);
   }
 
@@ -30,10 +30,10 @@ export function UnlinkBusinessSheet({ businesses, onClose }) {
       title="Remove a place"
       message="You’ll stop hearing from it. Your wallet there is kept in case you add it again."
       confirmLabel="Remove"
-      onConfirm={() => unlink.mutate(selectedId, { onSuccess: onClose })}
-      isLoading={unlink.isPending}
+      onConfirm={() => unlinkMutation.mutate(selectedId, { onSuccess: onClose })}
+      isLoading={unlinkMutation.isPending}
       isDisabled={!selectedBusiness || isBlocked || !isOnline}
-      error={isBlocked ? null : unlink.error}
+      error={isBlocked ? null : unlinkMutation.error}
     >
       <RowGroup role="radiogroup" aria-label="Your places">
         {businesses.map((business) => (
@@ -43,7 +43,7 @@ export function UnlinkBusinessSheet({ businesses, onClose }) {
             title={business.name}
             subtitle={business.town}
             isSelected={business.id === selectedId}
-            isDisabled={unlink.isPending}
+            isDisabled={unlinkMutation.isPending}
             onPress={() => selectBusiness(business)}
           />
         ))}

@@ -3,7 +3,7 @@ import { formatCardLabel } from '../../utils/cards/cards';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 
 export function DeleteCardSheet({ card, onClose }) {
-  const deletion = useDeleteSavedCard();
+  const deleteMutation = useDeleteSavedCard();
 
   return (
     <ConfirmationSheet
@@ -13,9 +13,9 @@ export function DeleteCardSheet({ card, onClose }) {
       message="You can add it again when you pay. Refunds still go back to it."
       confirmLabel="Delete card"
       cancelLabel="Keep it"
-      onConfirm={() => deletion.mutate(card.id, { onSuccess: onClose })}
-      isLoading={deletion.isPending}
-      error={deletion.error}
+      onConfirm={() => deleteMutation.mutate(card.id, { onSuccess: onClose })}
+      isLoading={deleteMutation.isPending}
+      error={deleteMutation.error}
     />
   );
 }

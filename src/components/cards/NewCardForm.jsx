@@ -27,7 +27,7 @@ const MIN_SHORT_FIELD_WIDTH = 120;
 /** Takes a card's details and calls `onSubmit` with the tokenised card. */
 export function NewCardForm({ onSubmit }) {
   const fontScale = useFontScale();
-  const tokenization = useTokenizeCard();
+  const tokenizeMutation = useTokenizeCard();
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(cardFormSchema),
     defaultValues: { number: '', expiry: '', cvc: '', saveCard: false },
@@ -50,7 +50,7 @@ export function NewCardForm({ onSubmit }) {
   }
 
   const submitCard = handleSubmit((cardDetails) =>
-    tokenization.mutate(cardDetails, {
+    tokenizeMutation.mutate(cardDetails, {
       onSuccess: (card) => onSubmit(card),
       onError: showFieldErrors,
     }),
@@ -108,13 +108,13 @@ export function NewCardForm({ onSubmit }) {
         value={saveCardField.value}
         onChange={saveCardField.onChange}
       />
-      {listGatewayFieldErrors(tokenization.error).length === 0 && (
-        <ErrorNotice error={tokenization.error} />
+      {listGatewayFieldErrors(tokenizeMutation.error).length === 0 && (
+        <ErrorNotice error={tokenizeMutation.error} />
       )}
       <Button
         label="Use this card"
         icon="lock-outline"
-        isLoading={tokenization.isPending}
+        isLoading={tokenizeMutation.isPending}
         onPress={submitCard}
       />
       <Text variant="caption" color="textSecondary" align="center">

@@ -26,7 +26,7 @@ it('deletes a card after confirmation', async () => {
   expect(server.getRequests(DELETE_ROUTE)).toMatchObject([{ path: '/cards/card-1' }]);
 });
 
-it('keeps a card when the user backs out', async () => {
+it('keeps a card when the user cancels', async () => {
   const { server } = await renderDeleteSheet();
 
   await pressButton('Keep it');

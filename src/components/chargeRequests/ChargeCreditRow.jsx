@@ -5,16 +5,16 @@ import { ListRow } from '../ListRow';
 export function ChargeCreditRow({ chargeRequest, creditBalance, isPending }) {
   const { formatMoney } = useMoneyFormat();
   const creditAfter = getCreditAfterCharge(chargeRequest, creditBalance);
-  const isShort = isPending && creditAfter.amount < 0;
+  const isInsufficient = isPending && creditAfter.amount < 0;
   const balance = formatMoney(creditBalance);
 
   return (
     <ListRow
       icon="wallet-outline"
-      tone={isShort ? 'error' : 'neutral'}
+      tone={isInsufficient ? 'error' : 'neutral'}
       title="From account credit"
       subtitle={
-        isPending && !isShort
+        isPending && !isInsufficient
           ? `${balance} now, ${formatMoney(creditAfter)} after`
           : `You have ${balance}`
       }

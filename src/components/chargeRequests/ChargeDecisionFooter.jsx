@@ -14,9 +14,9 @@ export function ChargeDecisionFooter({ decision }) {
     decision;
   const { formatMoney } = useMoneyFormat();
   const isOnline = useIsOnline();
-  const isCreditShort =
+  const isCreditInsufficient =
     Boolean(creditBalance) && getCreditAfterCharge(chargeRequest, creditBalance).amount < 0;
-  const onlineCaption = isCreditShort && 'Not enough credit. You can top up at the front desk.';
+  const onlineCaption = isCreditInsufficient && 'Not enough credit. You can top up at the front desk.';
 
   return (
     <ScreenFooter caption={isOnline ? onlineCaption : 'Answering needs a connection'}>
@@ -34,7 +34,7 @@ export function ChargeDecisionFooter({ decision }) {
           label={`Approve ${formatMoney(chargeRequest.amount)}`}
           progress={progress}
           cardChoice={cardChoice}
-          isDisabled={isCreditShort || declineMutation.isPending}
+          isDisabled={isCreditInsufficient || declineMutation.isPending}
           onPress={submitApproval}
           style={styles.action}
         />

@@ -13,7 +13,7 @@ import { Price } from '../Price';
 import { Tag } from '../Tag';
 
 const ICONS_BY_METHOD = { card: 'credit-card-outline', credit: 'wallet-outline' };
-// Below this width, in units of unscaled text, the reason needs the icon's room.
+// Below this width, in units of unscaled text, the icon is hidden so that the reason fits.
 const MIN_ICON_LAYOUT_WIDTH = 350;
 
 /** A row that opens `chargeRequest`. */

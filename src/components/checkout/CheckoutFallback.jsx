@@ -17,7 +17,7 @@ export function CheckoutFallback({ checkout }) {
         title="Your voucher can’t be used"
         message={describeVoucherError(unloadedQuery.error)}
         actionLabel="Continue without it"
-        onAction={pricing.dropRefusedVoucher}
+        onAction={pricing.clearRejectedVoucher}
       />
     );
   }

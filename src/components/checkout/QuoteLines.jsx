@@ -1,5 +1,6 @@
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { describeLinePrice } from '../../utils/checkout/coverage';
+import { isPrivateHire } from '../../utils/schedule/sessionState';
 import { ListRow } from '../ListRow';
 import { Price } from '../Price';
 import { RowGroup } from '../RowGroup';
@@ -11,7 +12,7 @@ function getLineTitle({ label, isOwnLine, participantName }, booking) {
 
 /** In a private hire they have a line instead, which the booker advances. */
 function listSeparatePayers(booking) {
-  if (!booking?.isBooker || booking.session.pricingUnit === 'booking') {
+  if (!booking?.isBooker || isPrivateHire(booking.session)) {
     return [];
   }
   return booking.participants.filter(({ paysOwn, isCaller }) => paysOwn && !isCaller);

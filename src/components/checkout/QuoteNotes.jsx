@@ -1,7 +1,8 @@
 import { describeSkippedEntitlement } from '../../utils/checkout/coverage';
+import { isPrivateHire } from '../../utils/schedule/sessionState';
 import { Notice } from '../Notice';
 
-function describePrivateHire(lines) {
+function describePrivateHirePayment(lines) {
   if (lines.some(({ isAdvance }) => isAdvance)) {
     return 'You pay it all now, and get each companion’s share back when they pay.';
   }
@@ -14,12 +15,12 @@ export function QuoteNotes({ quote, booking }) {
 
   return (
     <>
-      {booking?.isBooker && booking.session.pricingUnit === 'booking' && (
+      {booking?.isBooker && isPrivateHire(booking.session) && (
         <Notice
           tone="info"
           icon="account-group-outline"
           title="Private hire"
-          message={describePrivateHire(lines)}
+          message={describePrivateHirePayment(lines)}
         />
       )}
       {skippedEntitlements.length > 0 && (

@@ -7,6 +7,7 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
 import { PayerControl } from './PayerControl';
 
 export function CompanionCard({ session, companion, onEdit, onChangePaysOwn, onRemove }) {
@@ -15,7 +16,7 @@ export function CompanionCard({ session, companion, onEdit, onChangePaysOwn, onR
   return (
     <Card>
       <View style={styles.row}>
-        <Touchable aria-label={`Edit ${name}`} onPress={onEdit} style={styles.person}>
+        <Touchable aria-label={`Edit ${name}`} onPress={onEdit} style={styles.editButton}>
           <Avatar name={name} tone="info" />
           <View style={styles.texts}>
             <View style={styles.row}>
@@ -38,7 +39,7 @@ export function CompanionCard({ session, companion, onEdit, onChangePaysOwn, onR
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  editButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.s },
   texts: { flex: 1 },
   name: { flexShrink: 1 },
 });

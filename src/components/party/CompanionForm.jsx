@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { FormTextField } from '../FormTextField';
+
 import { PayerControl } from './PayerControl';
 
 /** The fields of one companion. `form` comes from `usePartyEditor`. */
@@ -24,7 +25,7 @@ export function CompanionForm({ session, form, submitLabel, onSubmit, onCancel }
         autoComplete="off"
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="next"
+        enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}
       />
@@ -38,7 +39,7 @@ export function CompanionForm({ session, form, submitLabel, onSubmit, onCancel }
         autoComplete="off"
         autoCapitalize="none"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <PayerControl session={session} paysOwn={paysOwn} onChange={setPaysOwn} />
       <View style={styles.actions}>

@@ -1,5 +1,5 @@
 import { useServerTime } from '../../hooks/useServerTime';
-import { canCompanionsPayOwn } from '../../utils/party/partyRules';
+import { isPaysOwnAllowed } from '../../utils/party/partyRules';
 import { describeCompanionPayment } from '../../utils/party/partyText';
 import { SegmentedControl } from '../SegmentedControl';
 import { Text } from '../Text';
@@ -10,7 +10,7 @@ export function PayerControl({ session, name, paysOwn, onChange }) {
   const caption = describeCompanionPayment(session, { name, paysOwn }, now);
   const options = [
     { value: false, label: 'I’ll pay' },
-    { value: true, label: 'They pay', isDisabled: !canCompanionsPayOwn(session, now) },
+    { value: true, label: 'They pay', isDisabled: !isPaysOwnAllowed(session, now) },
   ];
 
   return (

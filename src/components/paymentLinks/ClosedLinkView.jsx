@@ -7,18 +7,18 @@ import { ErrorNotice } from '../ErrorNotice';
 /** A paid, expired or cancelled payment `link`, with a way into its business. */
 export function ClosedLinkView({ link }) {
   const { route, ...description } = describeClosedLink(link);
-  const linking = useLinkBusiness();
+  const linkMutation = useLinkBusiness();
   const openBusiness = useOpenBusiness();
 
   // A companion who never accepted the link is not linked to the business yet.
   function openRoute() {
-    linking.mutate(link.business.id, { onSuccess: (business) => openBusiness(business, route) });
+    linkMutation.mutate(link.business.id, { onSuccess: (business) => openBusiness(business, route) });
   }
 
   return (
     <>
-      <ErrorNotice error={linking.error} />
-      <EmptyView {...description} onAction={openRoute} isActionLoading={linking.isPending} />
+      <ErrorNotice error={linkMutation.error} />
+      <EmptyView {...description} onAction={openRoute} isActionLoading={linkMutation.isPending} />
     </>
   );
 }

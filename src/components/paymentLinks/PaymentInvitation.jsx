@@ -4,6 +4,7 @@ import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDay, formatInlineDayTime, formatTimeRange } from '../../utils/dateTime';
 import { getBookerLabel } from '../../utils/paymentLinks/paymentLinkText';
+import { isPrivateHire } from '../../utils/schedule/sessionState';
 import { joinDetails } from '../../utils/text';
 import { BusinessLogo } from '../BusinessLogo';
 import { HeroCard } from '../HeroCard';
@@ -40,7 +41,7 @@ export function PaymentInvitation({ link }) {
           icon="timer-sand"
           title={`Pay by ${formatInlineDayTime(paymentDueAt, now)}`}
           subtitle={
-            session.pricingUnit === 'booking'
+            isPrivateHire(session)
               ? `${getBookerLabel(link)} has covered your share for now`
               : 'Your place is held until then'
           }

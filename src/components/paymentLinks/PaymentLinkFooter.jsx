@@ -8,7 +8,7 @@ import { ScreenFooter } from '../ScreenFooter';
 export function PaymentLinkFooter({ token, business }) {
   const isOnline = useIsOnline();
   const openBusiness = useOpenBusiness();
-  const acceptance = useAcceptPaymentLink();
+  const acceptMutation = useAcceptPaymentLink();
 
   function openCheckout({ orderId }) {
     openBusiness(business, { name: 'Checkout', params: { orderId } });
@@ -18,12 +18,12 @@ export function PaymentLinkFooter({ token, business }) {
     <ScreenFooter
       caption={isOnline ? 'You’ll see the total before you pay' : 'Paying needs a connection'}
     >
-      <ErrorNotice error={acceptance.error} />
+      <ErrorNotice error={acceptMutation.error} />
       <Button
         label="Continue to checkout"
-        isLoading={acceptance.isPending}
+        isLoading={acceptMutation.isPending}
         isDisabled={!isOnline}
-        onPress={() => acceptance.mutate(token, { onSuccess: openCheckout })}
+        onPress={() => acceptMutation.mutate(token, { onSuccess: openCheckout })}
       />
     </ScreenFooter>
   );

@@ -8,10 +8,10 @@ import { EmptyView } from '../EmptyView';
 /** For a payment `link` that was sent to another email. The link reopens after the next sign-in. */
 export function WrongAccountView({ link }) {
   const { name, params } = useRoute();
-  const signOut = useSignOut();
+  const signOutMutation = useSignOut();
 
   async function switchAccount() {
-    await signOut.mutateAsync();
+    await signOutMutation.mutateAsync();
     requestNavigation({ route: { name, params } });
   }
 
@@ -23,7 +23,7 @@ export function WrongAccountView({ link }) {
       message={`${getBookerLabel(link)} sent it to ${link.maskedEmail}. Sign in with that email to open it.`}
       actionLabel="Switch account"
       onAction={switchAccount}
-      isActionLoading={signOut.isPending}
+      isActionLoading={signOutMutation.isPending}
     />
   );
 }

@@ -1,14 +1,15 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../theme';
 import { formatTime } from '../../utils/dateTime';
-import { formatDuration } from '../../utils/duration';
+import { formatTimeSpan } from '../../utils/duration';
 import { getAvailabilityTag } from '../../utils/schedule/sessionState';
 import { joinDetails } from '../../utils/text';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
+
 import { SessionPrice } from './SessionPrice';
-import { useFontScale } from '../../hooks/useFontScale';
 
 // These widths hold text, so each is multiplied by the font scale.
 const MIN_COLUMN_LAYOUT_WIDTH = 340;
@@ -27,7 +28,7 @@ export function SessionRowContent({ session, hasButton }) {
     <>
       <Text variant="headline">{formatTime(session.startsAt)}</Text>
       <Text variant="caption" color="textSecondary">
-        {formatDuration(session.startsAt, session.endsAt)}
+        {formatTimeSpan(session.startsAt, session.endsAt)}
       </Text>
     </>
   );

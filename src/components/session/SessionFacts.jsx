@@ -1,6 +1,6 @@
 import { useWaivers } from '../../hooks/waivers/useWaivers';
 import { formatDayTime } from '../../utils/dateTime';
-import { formatDuration } from '../../utils/duration';
+import { formatTimeSpan } from '../../utils/duration';
 import { getAvailabilityTag, isPrivateHire } from '../../utils/schedule/sessionState';
 import { describeCancellationTerms, describePrivateHire } from '../../utils/schedule/sessionText';
 import { joinDetails } from '../../utils/text';
@@ -28,7 +28,7 @@ export function SessionFacts({ session, action, now }) {
         icon="clock-outline"
         title={formatDayTime(session.startsAt, now)}
         subtitle={joinDetails(
-          formatDuration(session.startsAt, session.endsAt),
+          formatTimeSpan(session.startsAt, session.endsAt),
           session.resourceName,
           session.instructorName,
         )}

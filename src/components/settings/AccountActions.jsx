@@ -10,7 +10,7 @@ import { ConfirmationSheet } from '../ConfirmationSheet';
 /** Sign out, which asks first, and the way to account deletion. */
 export function AccountActions() {
   const navigation = useNavigation();
-  const signOut = useSignOut();
+  const signOutMutation = useSignOut();
   const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
 
   return (
@@ -35,9 +35,9 @@ export function AccountActions() {
         confirmLabel="Sign out"
         confirmVariant="primary"
         cancelLabel="Stay signed in"
-        onConfirm={signOut.mutate}
-        isLoading={signOut.isPending}
-        error={signOut.error}
+        onConfirm={signOutMutation.mutate}
+        isLoading={signOutMutation.isPending}
+        error={signOutMutation.error}
       />
     </View>
   );

@@ -17,11 +17,11 @@ const PRESET_OPTIONS = [2, 6, 12, 24, 48].map((hours) => ({ value: hours, label:
 /** Edits the `reminderLeadHours` of `prefs`. It is open while mounted. */
 export function LeadTimeSheet({ prefs, onClose }) {
   const isOnline = useIsOnline();
-  const update = useUpdateNotificationPrefs();
+  const updateMutation = useUpdateNotificationPrefs();
   const [leadHours, setLeadHours] = useState(prefs.reminderLeadHours);
 
   function saveLeadTime() {
-    update.mutate({ ...prefs, reminderLeadHours: leadHours }, { onSuccess: onClose });
+    updateMutation.mutate({ ...prefs, reminderLeadHours: leadHours }, { onSuccess: onClose });
   }
 
   return (
@@ -46,11 +46,11 @@ export function LeadTimeSheet({ prefs, onClose }) {
         value={leadHours}
         onChange={setLeadHours}
       />
-      <ErrorNotice error={update.error} />
+      <ErrorNotice error={updateMutation.error} />
       <OfflineNotice message="Saving needs a connection." />
       <Button
         label="Save"
-        isLoading={update.isPending}
+        isLoading={updateMutation.isPending}
         isDisabled={!isOnline}
         onPress={saveLeadTime}
       />

@@ -14,9 +14,9 @@ import { LeadTimeSheet } from './LeadTimeSheet';
 /** Saves each change at once. A change shows while it is being saved, and reverts if that fails. */
 export function NotificationToggles({ savedPrefs }) {
   const isOnline = useIsOnline();
-  const update = useUpdateNotificationPrefs();
+  const updateMutation = useUpdateNotificationPrefs();
   const [isLeadTimeSheetOpen, setIsLeadTimeSheetOpen] = useState(false);
-  const prefs = update.isPending ? update.variables : savedPrefs;
+  const prefs = updateMutation.isPending ? updateMutation.variables : savedPrefs;
 
   function renderToggle(name, title) {
     return (
@@ -25,14 +25,14 @@ export function NotificationToggles({ savedPrefs }) {
         titleVariant="body"
         value={prefs[name]}
         isDisabled={!isOnline}
-        onChange={(value) => update.mutate({ ...prefs, [name]: value })}
+        onChange={(value) => updateMutation.mutate({ ...prefs, [name]: value })}
       />
     );
   }
 
   return (
     <>
-      <ErrorNotice error={update.error} title="That change wasn’t saved" />
+      <ErrorNotice error={updateMutation.error} title="That change wasn’t saved" />
       <RowGroup>
         {renderToggle('confirmations', 'Confirmations')}
         {renderToggle('reminders', 'Reminders')}

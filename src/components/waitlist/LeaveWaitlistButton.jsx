@@ -11,7 +11,7 @@ const CONSEQUENCES_BY_STATUS = {
 
 export function LeaveWaitlistButton({ entry, isDisabled }) {
   const [isConfirming, setIsConfirming] = useState(false);
-  const leaveWaitlist = useLeaveWaitlist(entry);
+  const leaveMutation = useLeaveWaitlist(entry);
 
   return (
     <>
@@ -28,9 +28,9 @@ export function LeaveWaitlistButton({ entry, isDisabled }) {
         message={CONSEQUENCES_BY_STATUS[entry.status]}
         confirmLabel="Leave"
         cancelLabel="Stay on it"
-        onConfirm={leaveWaitlist.mutate}
-        isLoading={leaveWaitlist.isPending}
-        error={leaveWaitlist.error}
+        onConfirm={leaveMutation.mutate}
+        isLoading={leaveMutation.isPending}
+        error={leaveMutation.error}
       />
     </>
   );

@@ -9,6 +9,7 @@ import { FieldError } from '../FieldError';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
 import { TextLink } from '../TextLink';
+
 import { SignaturePad } from './SignaturePad';
 
 /** The form's `signature`: drawn, or typed as a name, which is the default with a screen reader. */
@@ -53,7 +54,7 @@ export function SignatureField({ control }) {
             maxLength={100}
             autoCapitalize="words"
             autoComplete="name"
-            returnKeyType="done"
+            enterKeyHint="done"
           />
           <TextLink label="Draw it instead" onPress={() => switchMode('drawn')} />
         </>

@@ -9,6 +9,7 @@ import { RowGroup } from '../RowGroup';
 import { SegmentedControl } from '../SegmentedControl';
 import { SelectableRow } from '../SelectableRow';
 import { TextField } from '../TextField';
+
 import { WaiverQuestion } from './WaiverQuestion';
 
 const BOOLEAN_OPTIONS = [
@@ -69,7 +70,7 @@ export function WaiverField({ control, name, field }) {
           icon="calendar-outline"
           placeholder="DD/MM/YYYY"
           inputMode="numeric"
-          returnKeyType="done"
+          enterKeyHint="done"
         />
       );
     default:
@@ -80,7 +81,7 @@ export function WaiverField({ control, name, field }) {
           onChangeText={onChange}
           error={error}
           autoComplete="off"
-          returnKeyType="done"
+          enterKeyHint="done"
         />
       );
   }

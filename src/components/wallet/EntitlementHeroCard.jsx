@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import {
   describeEntitlementType,
-  findSoleCategory,
+  findSingleCategory,
   formatCoveredCategories,
   formatValidity,
 } from '../../utils/wallet/entitlements';
@@ -18,7 +18,7 @@ import { Text } from '../Text';
 export function EntitlementHeroCard({ entitlement, onPress, children }) {
   const styles = useStyles();
   const { name, type } = entitlement;
-  const category = findSoleCategory(entitlement);
+  const category = findSingleCategory(entitlement);
 
   return (
     <HeroCard category={category} onPress={onPress}>

@@ -1,5 +1,5 @@
 import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
-import { findSoleCategory, isEntitlementInactive } from '../../utils/wallet/entitlements';
+import { findSingleCategory, isEntitlementInactive } from '../../utils/wallet/entitlements';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
@@ -48,7 +48,7 @@ export function EntitlementOverview({ entitlement }) {
             label="Find a time"
             icon="calendar-month-outline"
             variant="secondary"
-            onPress={() => openSchedule(findSoleCategory(entitlement))}
+            onPress={() => openSchedule(findSingleCategory(entitlement))}
           />
         </>
       )}

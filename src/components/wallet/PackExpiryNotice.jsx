@@ -2,7 +2,7 @@ import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { useServerTime } from '../../hooks/useServerTime';
 import {
   describePackExpiry,
-  findSoleCategory,
+  findSingleCategory,
   isPackExpiringSoon,
 } from '../../utils/wallet/entitlements';
 import { Notice } from '../Notice';
@@ -21,7 +21,7 @@ export function PackExpiryNotice({ entitlement }) {
       icon="clock-alert-outline"
       title={describePackExpiry(entitlement, now)}
       actionLabel="Find a time"
-      onAction={() => openSchedule(findSoleCategory(entitlement))}
+      onAction={() => openSchedule(findSingleCategory(entitlement))}
     />
   );
 }

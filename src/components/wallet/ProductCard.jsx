@@ -4,7 +4,7 @@ import { useActiveBusiness } from '../../hooks/useActiveBusiness';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme';
 import { formatMoney } from '../../utils/money';
-import { describeEntitlementType, findSoleCategory } from '../../utils/wallet/entitlements';
+import { describeEntitlementType, findSingleCategory } from '../../utils/wallet/entitlements';
 import { describeProductBenefit, describeProductTerms } from '../../utils/wallet/products';
 import { Button } from '../Button';
 import { CategoryTile } from '../CategoryTile';
@@ -17,7 +17,7 @@ import { Ticket } from '../Ticket';
 export function ProductCard({ product, isLoading, onBuy }) {
   const { currencyDigits } = useActiveBusiness();
   const isOnline = useIsOnline();
-  const category = findSoleCategory(product);
+  const category = findSingleCategory(product);
   const tile = category ? (
     <CategoryTile category={category} />
   ) : (

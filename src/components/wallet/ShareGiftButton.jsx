@@ -3,7 +3,7 @@ import { useServices } from '../../hooks/useServices';
 import { createGiftMessage } from '../../utils/wallet/vouchers';
 import { Button } from '../Button';
 
-/** Opens the share sheet with the code of a `voucher` that nobody has added or spent. */
+/** Opens the share sheet with the code of a `voucher` that has no owner. */
 export function ShareGiftButton({ voucher, ...buttonProps }) {
   const business = useActiveBusiness();
   const { sharing } = useServices();

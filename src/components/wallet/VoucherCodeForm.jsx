@@ -38,7 +38,7 @@ export function VoucherCodeForm({ submitLabel, onSubmit }) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={handleSubmit(submitCode)}
       />
       <OfflineNotice message="Vouchers need a connection." />

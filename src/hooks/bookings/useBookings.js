@@ -9,7 +9,7 @@ import {
   rescheduleBooking,
 } from '../../api/bookings';
 import { getNextOptionsDate, mergeOptionPages } from '../../utils/bookings/rescheduleOptions';
-import { useBusinessCache } from '../useApiCache';
+import { useCachedHomeState } from '../home/useHome';
 import { useBusinessMutation } from '../useApiMutation';
 import { useBusinessPagedQuery, useBusinessQuery } from '../useApiQuery';
 import { useServices } from '../useServices';
@@ -23,7 +23,7 @@ export function getBookingQueryKey({ id }) {
  * used whenever it is newer, so a booking that was never opened still shows its code offline.
  */
 export function useBooking(bookingId) {
-  const homeState = useBusinessCache().getState(['home']);
+  const homeState = useCachedHomeState();
   const homeBooking = homeState?.data?.upcomingBookings.find(({ id }) => id === bookingId);
   const query = useBusinessQuery({
     queryKey: getBookingQueryKey({ id: bookingId }),

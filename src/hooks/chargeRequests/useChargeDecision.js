@@ -13,14 +13,14 @@ import {
 /** Loads a charge request with the credit or cards that would pay it, and approves or declines it. */
 export function useChargeDecision(chargeRequestId) {
   const query = useChargeRequest(chargeRequestId);
-  const approval = useApproveChargeRequest(chargeRequestId);
+  const approveMutation = useApproveChargeRequest(chargeRequestId);
   const declineMutation = useDeclineChargeRequest(chargeRequestId);
 
   const chargeRequest = query.data;
   const orderQuery = useOrder(chargeRequest?.orderId);
   const progress = usePaymentProgress({
     order: orderQuery.data,
-    mutation: approval,
+    mutation: approveMutation,
     // The first approval creates the order. Until it exists, the request shows that none was made.
     lastReadAt: (chargeRequest?.orderId ? orderQuery : query).dataUpdatedAt,
   });
@@ -41,8 +41,8 @@ export function useChargeDecision(chargeRequestId) {
     /** Only for a charge to a card. */
     cardChoice: isCardCharge ? cardChoice : undefined,
     progress,
-    hasSubmittedApproval: !approval.isIdle,
-    submitApproval: () => approval.mutate(isCardCharge ? toCardFields(cardChoice.card) : {}),
+    hasSubmittedApproval: !approveMutation.isIdle,
+    submitApproval: () => approveMutation.mutate(isCardCharge ? toCardFields(cardChoice.card) : {}),
     declineMutation,
   };
 }

@@ -4,7 +4,7 @@ import {
   getChargeRequest,
   listChargeRequests,
 } from '../../api/chargeRequests';
-import { useBusinessCache } from '../useApiCache';
+import { useCachedHomeState } from '../home/useHome';
 import { useBusinessMutation } from '../useApiMutation';
 import { useBusinessPagedQuery, useBusinessQuery } from '../useApiQuery';
 
@@ -22,14 +22,13 @@ export function useChargeRequests() {
 
 /** Starts from Home's copy of a pending request, so that it opens at once, and offline. */
 export function useChargeRequest(chargeRequestId) {
-  const cache = useBusinessCache();
+  const homeState = useCachedHomeState();
 
   return useBusinessQuery({
     queryKey: getChargeRequestQueryKey({ id: chargeRequestId }),
     request: (http) => getChargeRequest(http, chargeRequestId),
-    initialData: () =>
-      cache.getData(['home'])?.chargeRequests.find(({ id }) => id === chargeRequestId),
-    initialDataUpdatedAt: () => cache.getState(['home'])?.dataUpdatedAt,
+    initialData: () => homeState?.data?.chargeRequests.find(({ id }) => id === chargeRequestId),
+    initialDataUpdatedAt: () => homeState?.dataUpdatedAt,
     staleTime: 0,
   });
 }

@@ -27,9 +27,9 @@ export function useCheckout(orderId) {
   const quote = pricing.query.data;
   const cardPayment = quote && findPayment(quote, 'card');
 
-  function requote({ code }) {
+  function refreshQuote({ code }) {
     if (code === 'invalid_voucher') {
-      pricing.dropRefusedVoucher();
+      pricing.clearRejectedVoucher();
     } else if (code === 'price_changed') {
       pricing.query.refetch();
     }
@@ -39,7 +39,7 @@ export function useCheckout(orderId) {
     const cardFields = cardPayment && toCardFields(cardChoice.card);
     mutation.mutate(
       { ...pricing.options, ...cardFields, quoteHash: quote?.quoteHash },
-      { onError: requote },
+      { onError: refreshQuote },
     );
   }
 

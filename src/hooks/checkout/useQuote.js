@@ -32,12 +32,12 @@ export function useQuote(order, { onChange }) {
     placeholderData: keepPreviousData,
   });
 
-  const voucherCheck = useBusinessMutation({
+  const voucherCheckMutation = useBusinessMutation({
     request: (http, code) => quoteOrder(http, orderId, { voucherCode: code }),
     shouldRefetch: false,
   });
 
-  function withChangeReport(setOption) {
+  function createChangeHandler(setOption) {
     return (value) => {
       setOption(value);
       onChange();
@@ -48,10 +48,10 @@ export function useQuote(order, { onChange }) {
     query,
     options,
     /** Rejects with `invalid_voucher` if the code cannot pay for this order. */
-    checkVoucherCode: voucherCheck.mutateAsync,
-    changeVoucherCode: withChangeReport(setVoucherCode),
-    changeApplyCredit: withChangeReport(setApplyCredit),
-    changePreferPass: withChangeReport((value) => setPassPreference(businessId, value)),
-    dropRefusedVoucher: () => setVoucherCode(undefined),
+    checkVoucherCode: voucherCheckMutation.mutateAsync,
+    changeVoucherCode: createChangeHandler(setVoucherCode),
+    changeApplyCredit: createChangeHandler(setApplyCredit),
+    changePreferPass: createChangeHandler((value) => setPassPreference(businessId, value)),
+    clearRejectedVoucher: () => setVoucherCode(undefined),
   };
 }

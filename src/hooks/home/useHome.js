@@ -1,5 +1,6 @@
 import { getHome } from '../../api/home';
 import { removeEndedItems } from '../../utils/home/homeItems';
+import { useBusinessCache } from '../useApiCache';
 import { useBusinessQuery } from '../useApiQuery';
 import { useServerTime } from '../useServerTime';
 
@@ -10,4 +11,9 @@ export function useHome() {
   const now = useServerTime();
 
   return useBusinessQuery({ ...HOME_QUERY, select: (home) => removeEndedItems(home, now) });
+}
+
+/** Returns the cached state of Home's query, if it has one, without subscribing or fetching. */
+export function useCachedHomeState() {
+  return useBusinessCache().getState(HOME_QUERY.queryKey);
 }

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { getServerTime } from '../../stores/clockStore';
 import { createCompanionSchema } from '../../utils/party/companionSchema';
-import { canCompanionsPayOwn, listSuggestedCompanions } from '../../utils/party/partyRules';
+import { isPaysOwnAllowed, listSuggestedCompanions } from '../../utils/party/partyRules';
 import { useAccount } from '../account/useAccount';
 
 import { useRecentCompanions } from './useRecentCompanions';
@@ -51,7 +51,7 @@ export function usePartyEditor({ session, companions, onChange }) {
   }
 
   function addCompanion(companion) {
-    const paysOwn = companion.paysOwn && canCompanionsPayOwn(session, getServerTime());
+    const paysOwn = companion.paysOwn && isPaysOwnAllowed(session, getServerTime());
     saveCompanion(companions.length, { ...companion, paysOwn });
   }
 

@@ -12,9 +12,9 @@ import { useOpenSchedule } from './useOpenSchedule';
 export function useSessionActions({ session, companions, partySize }) {
   const navigation = useNavigation();
   const openSchedule = useOpenSchedule();
-  const startCheckout = useStartCheckout();
-  const joinWaitlist = useJoinWaitlist();
-  const [bookSession, namePromptProps] = useNamePrompt(startCheckout.mutate);
+  const holdMutation = useStartCheckout();
+  const joinMutation = useJoinWaitlist();
+  const [bookSession, namePromptProps] = useNamePrompt(holdMutation.mutate);
   const { bookingId, waitlistEntryId } = session.viewer;
 
   function runAction(action) {
@@ -24,7 +24,7 @@ export function useSessionActions({ session, companions, partySize }) {
         return bookSession({ session, companions });
       case 'join_waitlist':
         // A private hire is offered whole, so a smaller size would only limit the later claim.
-        return joinWaitlist.mutate({
+        return joinMutation.mutate({
           sessionId: session.id,
           partySize: isPrivateHire(session) ? getMaxPartySize(session) : partySize,
         });
@@ -39,7 +39,7 @@ export function useSessionActions({ session, companions, partySize }) {
   }
 
   const lastMutation =
-    joinWaitlist.submittedAt > startCheckout.submittedAt ? joinWaitlist : startCheckout;
+    joinMutation.submittedAt > holdMutation.submittedAt ? joinMutation : holdMutation;
   return {
     runAction,
     isPending: lastMutation.isPending,

@@ -7,7 +7,7 @@ import {
   leaveWaitlist,
 } from '../../api/waitlist';
 import { getBookingQueryKey } from '../bookings/useBookings';
-import { useBusinessCache } from '../useApiCache';
+import { useCachedHomeState } from '../home/useHome';
 import { useBusinessMutation } from '../useApiMutation';
 import { useBusinessQuery } from '../useApiQuery';
 import { useFocusedCallback } from '../useFocusedCallback';
@@ -18,7 +18,7 @@ function getEntryQueryKey(entryId) {
 
 /** The query starts from Home's copy of the entry, so that it opens offline too. */
 export function useWaitlistEntry(entryId) {
-  const homeState = useBusinessCache().getState(['home']);
+  const homeState = useCachedHomeState();
 
   return useBusinessQuery({
     queryKey: getEntryQueryKey(entryId),

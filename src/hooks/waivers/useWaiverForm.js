@@ -12,7 +12,7 @@ import { useSignWaiver } from './useWaivers';
 
 /** Holds the answers and the signature for one version of a `waiver`, and submits them. */
 export function useWaiverForm(waiver, { prefill, onSigned }) {
-  const signing = useSignWaiver(waiver.id);
+  const signMutation = useSignWaiver(waiver.id);
   const { control, formState, getValues, handleSubmit } = useForm({
     resolver: zodResolver(createWaiverFormSchema(waiver.fields)),
     defaultValues: {
@@ -28,13 +28,13 @@ export function useWaiverForm(waiver, { prefill, onSigned }) {
   // An effect runs after the render in which `hasUnsavedInput` is false, so `onSigned` can navigate.
   const notifySigned = useEffectEvent(onSigned);
   useEffect(() => {
-    if (signing.isSuccess) {
+    if (signMutation.isSuccess) {
       notifySigned();
     }
-  }, [signing.isSuccess]);
+  }, [signMutation.isSuccess]);
 
   function signValidForm({ inputs, signature }) {
-    signing.mutate({
+    signMutation.mutate({
       version: waiver.version,
       answers: convertInputsToAnswers(waiver.fields, inputs),
       signature,
@@ -43,9 +43,9 @@ export function useWaiverForm(waiver, { prefill, onSigned }) {
 
   return {
     control,
-    error: signing.error,
-    isSubmitting: signing.isPending,
-    hasUnsavedInput: isEdited && !signing.isSuccess,
+    error: signMutation.error,
+    isSubmitting: signMutation.isPending,
+    hasUnsavedInput: isEdited && !signMutation.isSuccess,
     getInputs: () => getValues('inputs'),
     submitForm: (onInvalid) => handleSubmit(signValidForm, onInvalid)(),
   };

@@ -15,16 +15,16 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 export function DeleteAccountScreen() {
   const isOnline = useIsOnline();
   const previewQuery = useAccountDeletionPreview();
-  const deletion = useDeleteAccount();
+  const deleteMutation = useDeleteAccount();
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
 
   function openConfirmation() {
-    deletion.reset();
+    deleteMutation.reset();
     setIsConfirmationOpen(true);
   }
 
   const footer = (
-    <ScreenFooter caption={isOnline ? undefined : 'Deleting your account needs a connection'}>
+    <ScreenFooter caption={!isOnline && 'Deleting your account needs a connection'}>
       <Button
         label="Delete my account"
         variant="danger"
@@ -63,9 +63,9 @@ export function DeleteAccountScreen() {
         message="If you sign in again with this email, you’ll start with an empty account."
         confirmLabel="Delete for good"
         cancelLabel="Keep my account"
-        onConfirm={deletion.mutate}
-        isLoading={deletion.isPending}
-        error={deletion.error}
+        onConfirm={deleteMutation.mutate}
+        isLoading={deleteMutation.isPending}
+        error={deleteMutation.error}
       />
     </Screen>
   );

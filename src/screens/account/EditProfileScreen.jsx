@@ -17,34 +17,34 @@ import { nameSchema, phoneSchema } from '../../utils/validation';
 
 const profileSchema = z.object({ name: nameSchema, phone: phoneSchema });
 
-function toFormValues(user) {
+function toProfileValues(user) {
   return { name: user?.name ?? '', phone: user?.phone ?? '' };
 }
 
 export function EditProfileScreen() {
   const isOnline = useIsOnline();
   const accountQuery = useAccount();
-  const update = useUpdateAccount();
+  const updateMutation = useUpdateAccount();
   const { control, formState, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(profileSchema),
-    values: toFormValues(accountQuery.data),
+    values: toProfileValues(accountQuery.data),
     resetOptions: { keepDirtyValues: true },
   });
   const { isDirty } = formState;
 
   const saveProfile = handleSubmit((values) =>
-    update.mutate(values, {
-      onSuccess: (user) => reset(toFormValues(user), { keepDirtyValues: false }),
+    updateMutation.mutate(values, {
+      onSuccess: (user) => reset(toProfileValues(user), { keepDirtyValues: false }),
     }),
   );
 
   const footer = (
-    <ScreenFooter caption={isOnline ? undefined : 'Saving needs a connection'}>
-      <ErrorNotice error={update.error} />
-      {update.isSuccess && !isDirty && <Notice tone="success" title="Profile saved" />}
+    <ScreenFooter caption={!isOnline && 'Saving needs a connection'}>
+      <ErrorNotice error={updateMutation.error} />
+      {updateMutation.isSuccess && !isDirty && <Notice tone="success" title="Profile saved" />}
       <Button
         label="Save"
-        isLoading={update.isPending}
+        isLoading={updateMutation.isPending}
         isDisabled={!isOnline || !isDirty}
         onPress={saveProfile}
       />

@@ -19,28 +19,28 @@ import { AUTH_CODE_LENGTH } from '../../utils/auth/authCode';
 
 export function CodeScreen({ navigation, route }) {
   const { email } = route.params;
-  const signIn = useSignIn();
-  const sendCode = useSendAuthCode();
+  const signInMutation = useSignIn();
+  const sendCodeMutation = useSendAuthCode();
   const [code, setCode] = useState('');
   const [sentAt, setSentAt] = useState(getServerTime);
-  const isCodeInvalid = signIn.error?.code === 'invalid_auth_code';
-  const canRetry = !isCodeInvalid && signIn.error?.code !== 'rate_limited';
+  const isCodeInvalid = signInMutation.error?.code === 'invalid_auth_code';
+  const canRetry = !isCodeInvalid && signInMutation.error?.code !== 'rate_limited';
 
   function changeCode(newCode) {
-    if (signIn.isPending || newCode === code) {
+    if (signInMutation.isPending || newCode === code) {
       return;
     }
     setCode(newCode);
-    signIn.reset();
-    sendCode.reset();
+    signInMutation.reset();
+    sendCodeMutation.reset();
     if (newCode.length === AUTH_CODE_LENGTH) {
-      signIn.mutate({ email, code: newCode });
+      signInMutation.mutate({ email, code: newCode });
     }
   }
 
   function resendCode() {
     changeCode('');
-    sendCode.mutate({ email }, { onSuccess: () => setSentAt(getServerTime()) });
+    sendCodeMutation.mutate({ email }, { onSuccess: () => setSentAt(getServerTime()) });
   }
 
   return (
@@ -56,18 +56,18 @@ export function CodeScreen({ navigation, route }) {
         </View>
       </View>
       <CodeInput value={code} onChange={changeCode} isInvalid={isCodeInvalid} />
-      {signIn.isPending && <Button label="Signing in" isLoading />}
+      {signInMutation.isPending && <Button label="Signing in" isLoading />}
       <ErrorNotice
-        error={signIn.error}
+        error={signInMutation.error}
         actionLabel={canRetry ? 'Retry' : undefined}
-        onAction={() => signIn.mutate({ email, code })}
+        onAction={() => signInMutation.mutate({ email, code })}
       />
-      <ErrorNotice error={sendCode.error} />
-      {sendCode.isSuccess && (
+      <ErrorNotice error={sendCodeMutation.error} />
+      {sendCodeMutation.isSuccess && (
         <Notice tone="success" title="New code sent" message="Only the newest code works." />
       )}
       <View style={styles.links}>
-        <ResendCodeLink sentAt={sentAt} isSending={sendCode.isPending} onPress={resendCode} />
+        <ResendCodeLink sentAt={sentAt} isSending={sendCodeMutation.isPending} onPress={resendCode} />
         <TextLink label="Change email" onPress={() => navigation.goBack()} />
       </View>
     </Screen>

@@ -22,7 +22,7 @@ const signInSchema = z.object({ email: emailSchema });
 export function SignInScreen({ navigation }) {
   const scrollViewRef = useRef(null);
   const wasTokenRejected = useAuthStore((state) => state.wasTokenRejected);
-  const sendCode = useSendAuthCode();
+  const sendCodeMutation = useSendAuthCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '' },
@@ -30,12 +30,12 @@ export function SignInScreen({ navigation }) {
 
   const openCodeScreen = ({ email }) => navigation.navigate('Code', { email });
   const submitForm = handleSubmit((values) =>
-    sendCode.mutate(values, { onSuccess: () => openCodeScreen(values) }),
+    sendCodeMutation.mutate(values, { onSuccess: () => openCodeScreen(values) }),
   );
   // A rate limit usually means that a code, which still works, was sent a moment ago.
   const errorAction =
-    sendCode.error?.code === 'rate_limited'
-      ? { actionLabel: 'I already have a code', onAction: () => openCodeScreen(sendCode.variables) }
+    sendCodeMutation.error?.code === 'rate_limited'
+      ? { actionLabel: 'I already have a code', onAction: () => openCodeScreen(sendCodeMutation.variables) }
       : { actionLabel: 'Retry', onAction: submitForm };
 
   useEffect(() => {
@@ -68,8 +68,8 @@ export function SignInScreen({ navigation }) {
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      <ErrorNotice error={sendCode.error} {...errorAction} />
-      <Button label="Send code" isLoading={sendCode.isPending} onPress={submitForm} />
+      <ErrorNotice error={sendCodeMutation.error} {...errorAction} />
+      <Button label="Send code" isLoading={sendCodeMutation.isPending} onPress={submitForm} />
       <Text variant="caption" color="textSecondary" align="center">
         New here? The same code creates your account.
       </Text>

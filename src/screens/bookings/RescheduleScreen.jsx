@@ -28,19 +28,19 @@ export function RescheduleScreen({ navigation, route }) {
   const now = useServerTime();
   const bookingQuery = useBooking(bookingId);
   const optionsQuery = useRescheduleOptions(bookingId);
-  const reschedule = useRescheduleBooking(bookingId);
+  const rescheduleMutation = useRescheduleBooking(bookingId);
   const [selectedSession, setSelectedSession] = useState(null);
   const selectedSessionId = selectedSession?.id;
   const booking = bookingQuery.data;
   const header = <TitleBar title="Move booking" />;
 
   function selectSession(session) {
-    reschedule.reset();
+    rescheduleMutation.reset();
     setSelectedSession(session);
   }
 
   function submitSelection() {
-    reschedule.mutate(selectedSessionId, {
+    rescheduleMutation.mutate(selectedSessionId, {
       onSuccess: () => navigation.popTo('BookingDetail', { bookingId, wasRescheduled: true }),
       onError: () => setSelectedSession(null),
     });
@@ -60,14 +60,14 @@ export function RescheduleScreen({ navigation, route }) {
         isOnline ? 'Same price, so there’s nothing more to pay' : 'Moving needs a connection'
       }
     >
-      {reschedule.error && <Notice tone="error" {...describeRescheduleError(reschedule.error)} />}
+      {rescheduleMutation.error && <Notice tone="error" {...describeRescheduleError(rescheduleMutation.error)} />}
       <Button
         label={
           selectedSession
             ? `Move to ${formatInlineDayTime(selectedSession.startsAt, now)}`
             : 'Choose a new time'
         }
-        isLoading={reschedule.isPending}
+        isLoading={rescheduleMutation.isPending}
         isDisabled={!isOnline || !selectedSession}
         onPress={submitSelection}
       />
@@ -77,7 +77,7 @@ export function RescheduleScreen({ navigation, route }) {
   return (
     <Screen
       header={header}
-      footer={(optionsQuery.data?.length > 0 || reschedule.isError) && footer}
+      footer={(optionsQuery.data?.length > 0 || rescheduleMutation.isError) && footer}
       isScrollable={false}
     >
       <SectionedQueryList
@@ -96,7 +96,7 @@ export function RescheduleScreen({ navigation, route }) {
             session={session}
             booking={booking}
             isSelected={session.id === selectedSessionId}
-            isDisabled={reschedule.isPending}
+            isDisabled={rescheduleMutation.isPending}
             onPress={() => selectSession(session)}
           />
         )}

@@ -68,7 +68,7 @@ describe('against credit', () => {
     expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   });
 
-  it('disables Approve when the credit falls short', async () => {
+  it('disables Approve when the credit is insufficient', async () => {
     await renderChargeRequest({ overrides: { amount: createMoney(4401) } });
 
     expect(await screen.findByText(/Not enough credit/)).toBeOnTheScreen();

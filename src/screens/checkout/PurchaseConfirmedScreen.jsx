@@ -17,7 +17,7 @@ const VOUCHER_CONTENT = {
   tabName: 'Wallet',
 };
 
-const GIVEN_VOUCHER_CONTENT = {
+const TRANSFERRED_VOUCHER_CONTENT = {
   ...VOUCHER_CONTENT,
   title: 'Your gift has arrived',
   message: 'It’s now in their wallet.',
@@ -33,7 +33,7 @@ const DEFAULT_CONTENT = {
 /** An order loses its `entitlement` once another user has added the voucher to their wallet. */
 function getContent(entitlement) {
   if (!entitlement) {
-    return GIVEN_VOUCHER_CONTENT;
+    return TRANSFERRED_VOUCHER_CONTENT;
   }
   return entitlement.type === 'voucher' ? VOUCHER_CONTENT : DEFAULT_CONTENT;
 }

@@ -20,7 +20,7 @@ const SOUND_BATH = createSession({
   endsAt: '2027-01-16T20:00:00+00:00',
 });
 
-const TWO_DAY_TIMETABLE = {
+const TWO_DAY_SCHEDULE = {
   sessions: [createSession(), SOUND_BATH],
   scheduleDays: [
     createScheduleDay(),
@@ -88,7 +88,7 @@ describe('filters', () => {
   });
 
   it('lists the sessions of the chosen day', async () => {
-    await renderSchedule(TWO_DAY_TIMETABLE);
+    await renderSchedule(TWO_DAY_SCHEDULE);
 
     await selectOption('Saturday 16 January');
 
@@ -97,7 +97,7 @@ describe('filters', () => {
 
   it('marks the days that have a booking', async () => {
     await renderSchedule({
-      ...TWO_DAY_TIMETABLE,
+      ...TWO_DAY_SCHEDULE,
       routes: {
         'GET /home': createHome({ upcomingBookings: [createBooking({ session: SOUND_BATH })] }),
       },
@@ -109,7 +109,7 @@ describe('filters', () => {
   });
 
   it('offers only the categories that the business has', async () => {
-    await renderSchedule(TWO_DAY_TIMETABLE);
+    await renderSchedule(TWO_DAY_SCHEDULE);
 
     await screen.findByRole('radio', { name: 'Events' });
 
@@ -117,7 +117,7 @@ describe('filters', () => {
   });
 
   it('leads from an empty day to the next one with the chosen category', async () => {
-    await renderSchedule(TWO_DAY_TIMETABLE);
+    await renderSchedule(TWO_DAY_SCHEDULE);
 
     await selectOption('Events');
     await pressButton('See Sat 16 Jan');
@@ -140,7 +140,7 @@ describe('states', () => {
   });
 
   it('says that today is over once every session has started', async () => {
-    await renderSchedule({ ...TWO_DAY_TIMETABLE, now: '2027-01-14T21:00:00Z' });
+    await renderSchedule({ ...TWO_DAY_SCHEDULE, now: '2027-01-14T21:00:00Z' });
 
     expect(await screen.findByText('That’s all for today')).toBeOnTheScreen();
   });

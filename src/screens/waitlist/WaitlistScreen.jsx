@@ -10,12 +10,10 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { useWaitlistEntry } from '../../hooks/waitlist/useWaitlist';
 import { getWaitlistState } from '../../utils/waitlist/waitlistState';
 
-const COUNTDOWN_INTERVAL_MS = 1000;
-
 export function WaitlistScreen({ route }) {
   const { entryId } = route.params;
   const query = useWaitlistEntry(entryId);
-  const now = useServerTime(COUNTDOWN_INTERVAL_MS);
+  const now = useServerTime(1_000);
   const state = query.data && getWaitlistState(query.data, now);
 
   if (state === 'waiting' || state === 'offered') {

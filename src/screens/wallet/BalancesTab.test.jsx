@@ -57,7 +57,7 @@ describe('BalancesTab', () => {
     expect(await screen.findByText('Welcome credit')).toBeOnTheScreen();
   });
 
-  it('keeps a statement of 10,000 entries virtualised', async () => {
+  it('keeps 10,000 ledger entries virtualised', async () => {
     const items = Array.from({ length: 10_000 }, (_, index) =>
       createLedgerEntry({ id: `ledger-entry-${index}` }),
     );

@@ -17,10 +17,10 @@ export function ProductsScreen({ navigation, route }) {
   const business = useActiveBusiness();
   const openSchedule = useOpenSchedule();
   const productsQuery = useProducts();
-  const orderCreation = useCreateProductOrder();
+  const orderMutation = useCreateProductOrder();
 
   function buyProduct({ id }) {
-    orderCreation.mutate(id, {
+    orderMutation.mutate(id, {
       onSuccess: (order) => navigation.navigate('Checkout', { orderId: order.id }),
     });
   }
@@ -28,8 +28,8 @@ export function ProductsScreen({ navigation, route }) {
   const header = (
     <>
       <TitleBar title="Packs, passes and gifts" />
-      {orderCreation.error && (
-        <Notice tone="error" {...describeProductOrderError(orderCreation.error)} />
+      {orderMutation.error && (
+        <Notice tone="error" {...describeProductOrderError(orderMutation.error)} />
       )}
     </>
   );
@@ -58,7 +58,7 @@ export function ProductsScreen({ navigation, route }) {
                 <ProductCard
                   key={product.id}
                   product={product}
-                  isLoading={orderCreation.isPending && orderCreation.variables === product.id}
+                  isLoading={orderMutation.isPending && orderMutation.variables === product.id}
                   onBuy={() => buyProduct(product)}
                 />
               ))}

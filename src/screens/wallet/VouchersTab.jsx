@@ -13,14 +13,14 @@ import { useAddVoucher } from '../../hooks/wallet/useWallet';
 /** The Wallet's vouchers, with the sheet that adds one by its code. */
 export function VouchersTab({ navigation }) {
   const isOnline = useIsOnline();
-  const addition = useAddVoucher();
+  const addMutation = useAddVoucher();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   // A tab stays mounted, so its confirmation would otherwise show on every later visit.
-  useEffect(() => navigation.addListener('blur', addition.reset), [navigation, addition.reset]);
+  useEffect(() => navigation.addListener('blur', addMutation.reset), [navigation, addMutation.reset]);
 
   async function addVoucher(code) {
-    await addition.mutateAsync(code);
+    await addMutation.mutateAsync(code);
     setIsSheetOpen(false);
   }
 
@@ -41,7 +41,7 @@ export function VouchersTab({ navigation }) {
       <EntitlementList
         types={['voucher']}
         header={
-          addition.isSuccess && (
+          addMutation.isSuccess && (
             <Notice
               tone="success"
               title="Voucher added"

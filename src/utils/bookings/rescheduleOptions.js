@@ -1,17 +1,15 @@
+import { getSessionDate } from '../schedule/scheduleDates';
+
 /** The most sessions that the API returns at once. A shorter page is the last. */
 const PAGE_SIZE = 200;
-
-function getStartDate({ startsAt }) {
-  return startsAt.slice(0, 'YYYY-MM-DD'.length);
-}
 
 /** Returns the `date` of the next page: the last day of a full page, which can be incomplete. */
 export function getNextOptionsDate({ items }) {
   if (items.length < PAGE_SIZE) {
     return undefined;
   }
-  const lastDate = getStartDate(items.at(-1));
-  return lastDate === getStartDate(items[0]) ? undefined : lastDate;
+  const lastDate = getSessionDate(items.at(-1));
+  return lastDate === getSessionDate(items[0]) ? undefined : lastDate;
 }
 
 /** Joins `pages`, which overlap by a day, into one list of distinct sessions. */

@@ -28,7 +28,7 @@ export function sortPendingFirst(chargeRequests, now) {
   ];
 }
 
-/** The credit that approval would leave. Its amount is negative when the credit falls short. */
+/** The credit that approval would leave. Its amount is negative when the credit is insufficient. */
 export function getCreditAfterCharge(chargeRequest, creditBalance) {
   return { ...creditBalance, amount: creditBalance.amount - chargeRequest.amount.amount };
 }

@@ -2,6 +2,7 @@ import { isBefore } from 'date-fns/isBefore';
 
 import { findUnpaidCaller } from '../bookings/bookingRules';
 import { describeCancellationReason } from '../bookings/bookingText';
+import { isPrivateHire } from '../schedule/sessionState';
 
 const REFUND_MESSAGE = 'Your payment arrived too late, and is being refunded to your card in full.';
 
@@ -33,7 +34,7 @@ function describeCause(booking, businessName) {
       route: { name: 'Products' },
     };
   }
-  if (booking.status === 'confirmed' && booking.session.pricingUnit === 'booking') {
+  if (booking.status === 'confirmed' && isPrivateHire(booking.session)) {
     return {
       icon: 'timer-off-outline',
       title: 'The time to pay has ended',

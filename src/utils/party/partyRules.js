@@ -16,7 +16,7 @@ export function getMaxPartySize(session) {
   return Math.min(session.maxPartySize, session.capacity);
 }
 
-export function canCompanionsPayOwn(session, now) {
+export function isPaysOwnAllowed(session, now) {
   return differenceInMinutes(session.startsAt, now) >= PAYS_OWN_MIN_LEAD_MINUTES;
 }
 
@@ -27,7 +27,7 @@ export function estimatePaymentDueAt(session, now) {
   return formatISO(min([latestDueAt, addHours(now, PAYMENT_WINDOW_HOURS)]));
 }
 
-function isSamePerson(first, second) {
+function isSameCompanion(first, second) {
   return first.email || second.email ? first.email === second.email : first.name === second.name;
 }
 
@@ -36,7 +36,7 @@ export function listSuggestedCompanions(recentCompanions, companions) {
   return recentCompanions
     .filter(
       (recentCompanion) =>
-        !companions.some((companion) => isSamePerson(companion, recentCompanion)),
+        !companions.some((companion) => isSameCompanion(companion, recentCompanion)),
     )
     .slice(0, MAX_SUGGESTION_COUNT);
 }

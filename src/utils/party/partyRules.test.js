@@ -1,10 +1,11 @@
+import { createCompanion, createSession, NOW } from '../../../test/factories';
+
 import {
-  canCompanionsPayOwn,
   estimatePaymentDueAt,
   getMaxPartySize,
+  isPaysOwnAllowed,
   listSuggestedCompanions,
 } from './partyRules';
-import { createCompanion, createSession, NOW } from '../../../test/factories';
 
 describe('getMaxPartySize', () => {
   it('never exceeds the capacity', () => {
@@ -12,12 +13,12 @@ describe('getMaxPartySize', () => {
   });
 });
 
-describe('canCompanionsPayOwn', () => {
+describe('isPaysOwnAllowed', () => {
   it.each([
     ['16:40:00', true],
     ['16:40:01', false],
   ])('at %s for a start at 18:00 is %s', (time, expected) => {
-    expect(canCompanionsPayOwn(createSession(), Date.parse(`2027-01-14T${time}Z`))).toBe(expected);
+    expect(isPaysOwnAllowed(createSession(), Date.parse(`2027-01-14T${time}Z`))).toBe(expected);
   });
 });
 

@@ -2,7 +2,8 @@ import { formatParticipantNames } from '../bookings/participants';
 import { formatInlineDayTime } from '../dateTime';
 import { isPrivateHire } from '../schedule/sessionState';
 import { getFirstName } from '../text';
-import { canCompanionsPayOwn, estimatePaymentDueAt } from './partyRules';
+
+import { estimatePaymentDueAt, isPaysOwnAllowed } from './partyRules';
 
 /** Says who is in a party that is not booked yet, and who pays. */
 export function describePartyDraft(companions, maxPartySize) {
@@ -31,7 +32,7 @@ export function describePartyDraft(companions, maxPartySize) {
 
 /** Says how a self-paying companion pays, or why none can. Null when there is nothing to say. */
 export function describeCompanionPayment(session, { name, paysOwn }, now) {
-  if (!canCompanionsPayOwn(session, now)) {
+  if (!isPaysOwnAllowed(session, now)) {
     return 'It’s too close to the start for them to pay separately.';
   }
   if (!paysOwn) {

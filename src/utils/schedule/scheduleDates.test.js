@@ -1,10 +1,11 @@
+import { createScheduleDay } from '../../../test/factories';
+
 import {
   getBusinessDate,
   getSessionDate,
   listScheduleDates,
   listSessionDates,
 } from './scheduleDates';
-import { createScheduleDay } from '../../../test/factories';
 
 describe('getBusinessDate', () => {
   it.each([
@@ -27,7 +28,7 @@ describe('listScheduleDates', () => {
     expect(listScheduleDates('2027-01-14', '2027-04-02').at(-1)).toBe('2027-04-02');
   });
 
-  it('lists two weeks when the timetable is shorter', () => {
+  it('lists two weeks when the schedule is shorter', () => {
     expect(listScheduleDates('2027-01-14', '2027-01-15')).toHaveLength(14);
   });
 

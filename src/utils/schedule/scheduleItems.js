@@ -1,5 +1,6 @@
 import { toZonedDate } from '../dateTime';
-import { formatDuration } from '../duration';
+import { formatTimeSpan } from '../duration';
+
 import { getSessionState, hasSessionStarted, isPrivateHire } from './sessionState';
 
 /**
@@ -35,7 +36,7 @@ function getPartOfDay(session) {
 
 // One resource can host several treatments or lengths of hire, and a card describes only one.
 function getResourceKey({ resourceName, title, startsAt, endsAt }) {
-  return [resourceName, title, formatDuration(startsAt, endsAt)].join('\n');
+  return [resourceName, title, formatTimeSpan(startsAt, endsAt)].join('\n');
 }
 
 function buildResourceItems(sessions) {

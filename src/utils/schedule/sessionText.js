@@ -2,9 +2,10 @@ import { formatISO } from 'date-fns/formatISO';
 import { subHours } from 'date-fns/subHours';
 
 import { formatInlineDayTime, toZonedDate } from '../dateTime';
-import { formatDuration } from '../duration';
+import { formatTimeSpan } from '../duration';
 import { getMaxPartySize } from '../party/partyRules';
 import { joinDetails, pluralize } from '../text';
+
 import { isPrivateHire } from './sessionState';
 
 /** Returns the props of the `Price` for the user's own line, or for a whole private hire. */
@@ -37,7 +38,7 @@ export function describeResource(session) {
     title: isCourt ? session.resourceName : session.title,
     subtitle: joinDetails(
       isCourt ? session.title : session.resourceName,
-      formatDuration(session.startsAt, session.endsAt),
+      formatTimeSpan(session.startsAt, session.endsAt),
       maxPartySize > 1 && `up to ${maxPartySize} ${isCourt ? 'players' : 'people'}`,
     ),
   };

@@ -8,7 +8,7 @@ export function insertDateSeparators(text) {
 }
 
 /** Converts day, month and year text to `YYYY-MM-DD`. Returns null when it is not a real date. */
-export function parseDateInput(text) {
+export function convertDateInputToIso(text) {
   const match = DATE_INPUT_PATTERN.exec(text.trim());
   if (!match) {
     return null;

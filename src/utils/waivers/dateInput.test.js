@@ -1,4 +1,4 @@
-import { insertDateSeparators, parseDateInput } from './dateInput';
+import { convertDateInputToIso, insertDateSeparators } from './dateInput';
 
 describe('insertDateSeparators', () => {
   it.each([
@@ -12,12 +12,12 @@ describe('insertDateSeparators', () => {
   });
 });
 
-describe('parseDateInput', () => {
+describe('convertDateInputToIso', () => {
   it.each(['01/03/1990', '1/3/1990', ' 1.3.1990 ', '01 - 03 - 1990'])('accepts "%s"', (text) => {
-    expect(parseDateInput(text)).toBe('1990-03-01');
+    expect(convertDateInputToIso(text)).toBe('1990-03-01');
   });
 
   it.each(['29/02/2027', '03/31/1990', '01/03/90', 'March'])('rejects "%s"', (text) => {
-    expect(parseDateInput(text)).toBeNull();
+    expect(convertDateInputToIso(text)).toBeNull();
   });
 });

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 
-import { formatDateInput, parseDateInput } from './dateInput';
 import { formatFullDate } from '../dateTime';
+
+import { convertDateInputToIso, formatDateInput } from './dateInput';
 
 // "Answers" are the API's values, by field key. "Inputs" are the form's values, by field index: a
 // date is the text as typed, and an unanswered field is `EMPTY_INPUT`.
@@ -27,7 +28,7 @@ function findInputError({ type, required }, input) {
   if (input === EMPTY_INPUT || (type === 'checkbox' && !input)) {
     return required ? REQUIRED_MESSAGES[type] : null;
   }
-  if (type === 'date' && !parseDateInput(input)) {
+  if (type === 'date' && !convertDateInputToIso(input)) {
     return 'Enter a real date as day, month and year, like 31/03/1990';
   }
   if (type === 'text' && input.length > MAX_ANSWER_LENGTH) {
@@ -67,7 +68,7 @@ export function convertInputsToAnswers(fields, inputs) {
     if (input === EMPTY_INPUT) {
       return [];
     }
-    return [[key, type === 'date' ? parseDateInput(input) : input]];
+    return [[key, type === 'date' ? convertDateInputToIso(input) : input]];
   });
   return Object.fromEntries(entries);
 }

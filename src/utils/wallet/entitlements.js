@@ -34,7 +34,7 @@ export function isEntitlementInactive({ status }) {
   return INACTIVE_STATUSES.includes(status);
 }
 
-/** A bought voucher can be given away until someone adds or spends it. */
+/** A bought voucher has no owner, and so is transferable, until a user adds or spends it. */
 export function canGiftVoucher(entitlement) {
   return (
     entitlement.type === 'voucher' && !entitlement.userId && !isEntitlementInactive(entitlement)
@@ -42,7 +42,7 @@ export function canGiftVoucher(entitlement) {
 }
 
 /** Returns the category of an entitlement or a product that covers exactly one. */
-export function findSoleCategory({ categories }) {
+export function findSingleCategory({ categories }) {
   return categories.length === 1 ? categories[0] : undefined;
 }
 

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 
-import { formatValidity } from './entitlements';
 import { describeError } from '../errorMessages';
 import { formatMoney } from '../money';
+
+import { formatValidity } from './entitlements';
 
 const MESSAGES_BY_REASON = {
   unknown: 'We don’t recognise that code. Check it, and that it’s for this place.',
@@ -32,7 +33,7 @@ export function describeVoucherError(error) {
   return `${title}. ${message}`;
 }
 
-/** Returns the text that gives `voucher` to someone else. */
+/** Returns the message that shares the code of `voucher` as a gift. */
 export function createGiftMessage(voucher, business) {
   const value = formatMoney(voucher.valueLeft, business.currencyDigits);
   return [
