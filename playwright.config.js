@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL } from './e2e/support/addresses';
-import { TIME_ZONE } from './e2e/support/localTime';
+import { TIME_ZONE } from './e2e/support/data/localTime';
 
 const isCi = Boolean(process.env.CI);
 

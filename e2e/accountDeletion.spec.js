@@ -1,6 +1,6 @@
-import { openDeletionPreview } from './support/account';
-import { signIn } from './support/app';
 import { expect, test } from './support/fixtures';
+import { openDeletionPreview } from './support/steps/account';
+import { signIn } from './support/steps/app';
 
 async function confirmDeletion(page) {
   await page.getByRole('button', { name: 'Delete my account' }).click();

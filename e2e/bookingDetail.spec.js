@@ -1,7 +1,8 @@
 import { expect, test } from './support/fixtures';
-import { advanceToCheckinWindow, drawSignature, openBookingDetail } from './support/visit';
+import { openBookingDetail } from './support/steps/bookings';
+import { drawSignature } from './support/steps/waivers';
 
-test('acceptance 9: an unsigned waiver blocks check-in until it is signed', async ({
+test('acceptance check 9: an unsigned waiver blocks check-in until it is signed', async ({
   page,
   backend,
   business,
@@ -11,7 +12,7 @@ test('acceptance 9: an unsigned waiver blocks check-in until it is signed', asyn
   const session = await business.createSession({ waiverIds: [waiver.id] });
   const booking = await customer.book(session);
   const getStatus = async () => (await customer.http.get(`/bookings/${booking.id}`)).status;
-  await advanceToCheckinWindow(backend, session);
+  await backend.advanceToCheckinWindow(session);
   await openBookingDetail(page, customer, session);
 
   await page.getByRole('button', { name: 'Check in', exact: true }).click();

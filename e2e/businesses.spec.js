@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { openBusinessPicker, searchBusinesses, selectBusiness } from './support/account';
-import { openTab, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
+import { openTab, signIn } from './support/steps/app';
+import { openBusinessPicker, searchBusinesses, selectBusiness } from './support/steps/businesses';
 
 /** Links the user of `customer` to a second business, with a booking and a pack there. */
 async function addClubWithBooking(backend, customer) {
@@ -13,7 +13,7 @@ async function addClubWithBooking(backend, customer) {
   return club;
 }
 
-test('switching business shows only its bookings and wallet', async ({
+test('acceptance check 10: switching business shows only its bookings and wallet', async ({
   page,
   backend,
   business,

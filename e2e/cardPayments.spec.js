@@ -1,14 +1,15 @@
-import { openApp } from './support/app';
+import { TEST_CARDS } from '../dev/api/testCards';
+
+import { expect, test } from './support/fixtures';
+import { stallRequests } from './support/network';
+import { openApp } from './support/steps/app';
 import {
   getChallengeButton,
   payWithNewCard,
   pressPay,
   signInToCheckout,
   submitNewCard,
-  TEST_CARDS,
-} from './support/checkout';
-import { expect, test } from './support/fixtures';
-import { stallRequests } from './support/network';
+} from './support/steps/checkout';
 
 /** Returns the amounts that the gateway took for the customer's only order. */
 async function listChargedAmounts(backend, customer) {

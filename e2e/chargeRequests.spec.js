@@ -1,6 +1,8 @@
-import { openTab, signIn } from './support/app';
-import { getChallengeButton, submitNewCard, TEST_CARDS } from './support/checkout';
+import { TEST_CARDS } from '../dev/api/testCards';
+
 import { expect, test } from './support/fixtures';
+import { openTab, signIn } from './support/steps/app';
+import { getChallengeButton, submitNewCard } from './support/steps/checkout';
 
 async function openNewChargeRequest(page, customer, overrides) {
   await customer.createChargeRequest(overrides);

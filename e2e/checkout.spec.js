@@ -1,6 +1,8 @@
-import { openApp, openTab, signIn } from './support/app';
-import { openCheckout, payWithNewCard, signInToCheckout, TEST_CARDS } from './support/checkout';
+import { TEST_CARDS } from '../dev/api/testCards';
+
 import { expect, test } from './support/fixtures';
+import { openApp, openTab, signIn } from './support/steps/app';
+import { openCheckout, payWithNewCard, signInToCheckout } from './support/steps/checkout';
 
 test('acceptance check 2: Checkout shows a member the member price', async ({
   page,

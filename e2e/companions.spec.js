@@ -1,6 +1,6 @@
-import { payWithNewCard } from './support/checkout';
 import { expect, test } from './support/fixtures';
-import { openSessionDetail, submitCompanion } from './support/schedule';
+import { payWithNewCard } from './support/steps/checkout';
+import { openSessionDetail, submitCompanion } from './support/steps/schedule';
 
 test('acceptance check 7: a companion who has not paid after 24 hours is released', async ({
   page,

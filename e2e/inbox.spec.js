@@ -1,5 +1,5 @@
-import { signIn } from './support/app';
 import { expect, test } from './support/fixtures';
+import { signIn } from './support/steps/app';
 
 test('a confirmation in the inbox opens its booking', async ({ page, business, customer }) => {
   await customer.book(await business.createSession());

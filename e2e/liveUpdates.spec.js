@@ -1,6 +1,6 @@
-import { openTab, signIn, waitForLiveConnection } from './support/app';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
+import { openTab, signIn, waitForLiveConnection } from './support/steps/app';
 
 test.use({ shouldDismissBanners: false });
 

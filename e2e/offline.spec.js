@@ -1,6 +1,6 @@
-import { openTab, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
 import { goOffline, makeServerUnreachable } from './support/network';
+import { openTab, signIn } from './support/steps/app';
 
 const getBookButton = (page) => page.getByRole('button', { name: 'Book Hot Yoga at 18:00' });
 const getQrCode = (page) => page.getByRole('img', { name: 'Check-in QR code' });
@@ -14,7 +14,7 @@ test.beforeEach(async ({ page, business, customer }) => {
   await expect(getBookButton(page)).toBeEnabled();
 });
 
-test('offline, Book is disabled and the QR code is shown', async ({ page }) => {
+test('acceptance check 11: offline, Book is disabled and the QR code is shown', async ({ page }) => {
   await goOffline(page);
   await expect(getBookButton(page)).toBeDisabled();
 

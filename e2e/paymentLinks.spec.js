@@ -1,11 +1,11 @@
-import { enterAuthCode } from './support/account';
-import { openApp, signIn } from './support/app';
-import { createPaymentLink, payWithNewCard } from './support/checkout';
+import { createPaymentLink } from './support/data/paymentLink';
 import { expect, test } from './support/fixtures';
+import { openApp, signIn } from './support/steps/app';
+import { enterAuthCode, submitEmail } from './support/steps/auth';
+import { payWithNewCard } from './support/steps/checkout';
 
 async function signInWithCode(page, backend, email) {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await submitEmail(page, email);
   await enterAuthCode(page, await backend.getAuthCode(email));
 }
 

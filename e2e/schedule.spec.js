@@ -1,11 +1,11 @@
-import { payWithNewCard } from './support/checkout';
 import { expect, test } from './support/fixtures';
+import { payWithNewCard } from './support/steps/checkout';
 import {
   getSessionRow,
   openSchedule,
   openSessionDetail,
   submitCompanion,
-} from './support/schedule';
+} from './support/steps/schedule';
 
 test('a row says Included only when the user’s pack covers it', async ({
   page,

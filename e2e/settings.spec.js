@@ -1,5 +1,5 @@
-import { openTab, setPhonePermissions, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
+import { openTab, setPhonePermissions, signIn } from './support/steps/app';
 
 test.beforeEach(async ({ page, customer }) => {
   await signIn(page, customer);

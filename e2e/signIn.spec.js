@@ -1,9 +1,11 @@
-import { enterAuthCode, submitEmail } from './support/account';
 import { expect, test } from './support/fixtures';
+import { openApp } from './support/steps/app';
+import { enterAuthCode, submitEmail } from './support/steps/auth';
 
-test('a new email signs in by code and sees "No places yet"', async ({ page, backend }) => {
+test('acceptance check 1: a new email signs in by code and sees "No places yet"', async ({ page, backend }) => {
   const email = backend.createEmail();
 
+  await openApp(page);
   await submitEmail(page, email);
   await enterAuthCode(page, await backend.getAuthCode(email));
 
@@ -14,6 +16,7 @@ test('a customer of one business goes straight to Home', async ({ page, backend,
   const email = backend.createEmail();
   await business.staff.post('/staff/customers', { email, name: 'Maya Okafor' });
 
+  await openApp(page);
   await submitEmail(page, ` ${email.toUpperCase()} `);
   await enterAuthCode(page, await backend.getAuthCode(email));
 
@@ -22,6 +25,7 @@ test('a customer of one business goes straight to Home', async ({ page, backend,
 
 test('the right code can be typed straight after a wrong one', async ({ page, backend }) => {
   const email = backend.createEmail();
+  await openApp(page);
   await submitEmail(page, email);
   const code = await backend.getAuthCode(email);
   await enterAuthCode(page, code === '000000' ? '111111' : '000000');

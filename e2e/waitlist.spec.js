@@ -1,6 +1,7 @@
-import { signIn } from './support/app';
+import { createFullSession } from './support/data/fullSession';
 import { expect, test } from './support/fixtures';
-import { createFullSession, openSessionDetail } from './support/schedule';
+import { signIn } from './support/steps/app';
+import { openSessionDetail } from './support/steps/schedule';
 
 test('acceptance check 5: a cancellation offers its capacity to the first entry', async ({
   page,

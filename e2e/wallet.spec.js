@@ -1,13 +1,13 @@
-import { getPhoneCalls, openTab } from './support/app';
-import { payWithNewCard, signInToCheckout } from './support/checkout';
 import { expect, test } from './support/fixtures';
-import { openWallet } from './support/visit';
+import { getPhoneCalls, openTab } from './support/steps/app';
+import { payWithNewCard, signInToCheckout } from './support/steps/checkout';
+import { openWallet } from './support/steps/wallet';
 
 function getPackCard(page) {
   return page.getByRole('button', { name: /^10-class pack/ });
 }
 
-test('acceptance 3: booking a covered class costs 0, takes a credit and names the pack on the receipt', async ({
+test('acceptance check 3: booking a covered class costs 0, takes a credit and names the pack on the receipt', async ({
   page,
   business,
   customer,
@@ -26,7 +26,7 @@ test('acceptance 3: booking a covered class costs 0, takes a credit and names th
   await expect(page.getByText('Covered by 10-class pack')).toBeVisible();
 });
 
-test('acceptance 4: cancelling before the cutoff returns the pack credit', async ({
+test('acceptance check 4: cancelling before the cutoff returns the pack credit', async ({
   page,
   business,
   customer,

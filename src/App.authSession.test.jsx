@@ -1,6 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
-import { usePartyDraftStore } from './stores/partyDraftStore';
 import {
   createAuthSession,
   createBooking,
@@ -10,8 +9,10 @@ import {
   createUser,
 } from '../test/factories';
 import { createErrorResponse, NO_RESPONSE } from '../test/fakeServer';
-import { pressButton } from '../test/interactions';
+import { enterText, pressButton } from '../test/interactions';
 import { renderApp } from '../test/renderApp';
+
+import { usePartyDraftStore } from './stores/partyDraftStore';
 
 async function renderWithStoredBooking(options) {
   const app = await renderApp({
@@ -32,7 +33,7 @@ async function signOut() {
 async function signIn(server, user) {
   server.setRoute('POST /auth/code', null);
   server.setRoute('POST /auth/verify', createAuthSession({ user }));
-  await userEvent.paste(await screen.findByLabelText('Email'), user.email);
+  await enterText('Email', user.email);
   await pressButton('Send code');
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
 }
@@ -105,14 +106,21 @@ it('discards at sign-in the stores of a user whose token was lost', async () => 
 });
 
 describe('signing out', () => {
-  it('revokes the token and unregisters push', async () => {
-    const { server, services } = await renderApp({ tab: 'Settings' });
+  it('revokes the token', async () => {
+    const { server } = await renderApp({ tab: 'Settings' });
 
     await signOut();
 
     expect(server.getRequests('POST /auth/sign-out')).toMatchObject([
       { headers: { Authorization: 'Bearer auth-token' } },
     ]);
+  });
+
+  it('unregisters push', async () => {
+    const { services } = await renderApp({ tab: 'Settings' });
+
+    await signOut();
+
     expect(services.push.unregister).toHaveBeenCalled();
   });
 

@@ -11,6 +11,7 @@ import {
 } from '../test/factories';
 import { pressButton } from '../test/interactions';
 import { renderApp } from '../test/renderApp';
+import { renderWaitlist } from '../test/renderWaitlist';
 
 const NOTIFICATION = createNotification({ bookingId: 'booking-1' });
 const BANNER_TITLE = 'Vinyasa Flow has moved';
@@ -108,13 +109,6 @@ describe('opening a push message', () => {
 });
 
 describe('the push permission', () => {
-  function renderWaitlist() {
-    return renderApp({
-      route: { name: 'Waitlist', params: { entryId: 'entry-1' } },
-      routes: ROUTES,
-    });
-  }
-
   it('is not requested before the user accepts the reason', async () => {
     const { services } = await renderWaitlist();
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createBooking,
@@ -10,7 +10,7 @@ import {
   createSession,
   createWallet,
 } from '../test/factories';
-import { pressButton } from '../test/interactions';
+import { openTab, pressButton } from '../test/interactions';
 import { renderApp } from '../test/renderApp';
 
 const ROUTES = {
@@ -19,10 +19,6 @@ const ROUTES = {
   'GET /schedule-days': { items: [createScheduleDay()] },
   'GET /sessions': { items: [createSession({ id: 'session-2', title: 'Hot Yoga' })] },
 };
-
-async function openTab(name) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
-}
 
 /** Views Home and Schedule online, waits for the cache to reach storage, and starts again offline. */
 async function startOffline(routes) {

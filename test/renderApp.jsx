@@ -1,8 +1,10 @@
-import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 
-import { clearAppMemory, createAppEnvironment } from './appEnvironment';
 import { App } from '../src/App';
 import { requestNavigation } from '../src/stores/navigationStore';
+
+import { clearAppMemory, createAppEnvironment } from './appEnvironment';
+import { openTab } from './interactions';
 
 /**
  * Renders the whole app, with its real navigation and cache, on a fake server and mock services.
@@ -20,7 +22,7 @@ export async function renderApp({ tab, route, ...environmentOptions } = {}) {
   }
   await renderAsync(app);
   if (tab) {
-    await userEvent.press(await screen.findByRole('tab', { name: tab }));
+    await openTab(tab);
   }
 
   async function restartApp() {

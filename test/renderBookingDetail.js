@@ -5,7 +5,7 @@ import { renderApp } from './renderApp';
 
 /** Opens Booking detail for `booking` and waits for its ticket. Other options go to `renderApp`. */
 export async function renderBookingDetail({ booking = createBooking(), routes, ...options } = {}) {
-  const environment = await renderApp({
+  const app = await renderApp({
     route: { name: 'BookingDetail', params: { bookingId: booking.id } },
     routes: { 'GET /bookings/:id': booking, 'GET /orders/:id': createOrder(), ...routes },
     ...options,
@@ -14,12 +14,12 @@ export async function renderBookingDetail({ booking = createBooking(), routes, .
 
   /** Makes the route `pattern` apply `changes` to the booking, for later reads too. */
   function updateBookingOn(pattern, changes) {
-    environment.server.setRoute(pattern, () => {
+    app.server.setRoute(pattern, () => {
       const updatedBooking = { ...booking, ...changes };
-      environment.server.setRoute('GET /bookings/:id', updatedBooking);
+      app.server.setRoute('GET /bookings/:id', updatedBooking);
       return updatedBooking;
     });
   }
 
-  return { ...environment, updateBookingOn };
+  return { ...app, updateBookingOn };
 }

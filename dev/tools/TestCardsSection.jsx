@@ -9,7 +9,7 @@ export function TestCardsSection() {
     <>
       <Notice icon="credit-card-outline" message="Use any future expiry and any security code." />
       <RowGroup>
-        {TEST_CARDS.map(({ number, outcome }) => (
+        {Object.values(TEST_CARDS).map(({ number, outcome }) => (
           <ListRow key={number} title={outcome} titleVariant="caption">
             <Text selectable variant="headline">
               {number}

@@ -1,8 +1,8 @@
-import { openDeletionPreview } from '../support/account';
-import { createActiveCustomer, LONG_NAMES, TYPICAL_NAMES } from '../support/activeCustomer';
-import { captureLoadingState, captureState } from '../support/captureState';
+import { captureLoadingState, captureState } from '../support/captureScreen';
+import { createActiveCustomer, LONG_NAMES, TYPICAL_NAMES } from '../support/data/activeCustomer';
 import { test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
+import { openDeletionPreview } from '../support/steps/account';
 
 test('the preview and its confirmation', async ({ page, backend }) => {
   const { customer } = await createActiveCustomer(backend, TYPICAL_NAMES);

@@ -1,18 +1,17 @@
 import { addMinutes } from 'date-fns';
 
-import { openTab, setPhonePermissions, signIn } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
-import { captureLoadingState, captureState } from '../support/captureState';
+import { captureLoadingState, captureScreen, captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
-import { advanceToCheckinWindow, openBookingDetail } from '../support/visit';
+import { openTab, setPhonePermissions, signIn } from '../support/steps/app';
+import { openBookingDetail } from '../support/steps/bookings';
 
 const SAM = { name: 'Sam Okafor', paysOwn: false };
 
 test('the ticket, the calendar and check-in', async ({ page, backend, business, customer }) => {
   const session = await business.createSession({ instructorName: 'Noor' });
   await customer.book(session, { companions: [SAM] });
-  await advanceToCheckinWindow(backend, session);
+  await backend.advanceToCheckinWindow(session);
   await openBookingDetail(page, customer, session);
   await captureScreen(page, 'booking-ticket');
 
@@ -37,7 +36,7 @@ test('cancellation on both sides of the cutoff', async ({ page, backend, busines
   await page.getByRole('button', { name: 'Cancel booking' }).click();
   await captureState(page, 'cancellation-refundable', 'Back to your 10-class pack');
 
-  await advanceToCheckinWindow(backend, session);
+  await backend.advanceToCheckinWindow(session);
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
   await captureState(page, 'cancellation-refund-changed', 'Not returned to your 10-class pack');
 

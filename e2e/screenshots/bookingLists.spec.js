@@ -1,9 +1,8 @@
-import { openTab, signIn } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
-import { captureLoadingState, captureState } from '../support/captureState';
+import { captureLoadingState, captureScreen, captureState } from '../support/captureScreen';
+import { createFullSession } from '../support/data/fullSession';
 import { test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
-import { createFullSession } from '../support/schedule';
+import { openTab, signIn } from '../support/steps/app';
 
 async function openBookings(page, customer) {
   await signIn(page, customer);

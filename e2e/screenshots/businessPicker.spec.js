@@ -1,9 +1,9 @@
-import { openBusinessPicker, searchBusinesses } from '../support/account';
-import { createActiveCustomer, LONG_NAMES, TYPICAL_NAMES } from '../support/activeCustomer';
-import { signIn } from '../support/app';
-import { captureLoadingState, captureState } from '../support/captureState';
+import { captureLoadingState, captureState } from '../support/captureScreen';
+import { createActiveCustomer, LONG_NAMES, TYPICAL_NAMES } from '../support/data/activeCustomer';
 import { test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
+import { signIn } from '../support/steps/app';
+import { openBusinessPicker, searchBusinesses } from '../support/steps/businesses';
 
 test('linked businesses', async ({ page, backend }) => {
   const { customer } = await createActiveCustomer(backend, TYPICAL_NAMES);

@@ -1,15 +1,15 @@
-import { openTab, signIn } from '../support/app';
+import { TEST_CARDS } from '../../dev/api/testCards';
 import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { stallRequests } from '../support/network';
+import { openTab, signIn } from '../support/steps/app';
 import {
   getChallengeButton,
   payWithNewCard,
   pressPay,
   signInToCheckout,
   submitNewCard,
-  TEST_CARDS,
-} from '../support/checkout';
-import { test } from '../support/fixtures';
-import { stallRequests } from '../support/network';
+} from '../support/steps/checkout';
 
 test('the card picker, a new card and a decline', async ({ page, business, customer }) => {
   await customer.book(await business.createSession({ title: 'Hot Yoga' }), { saveCard: true });

@@ -1,8 +1,9 @@
-import { openTab, signIn } from '../support/app';
+import { TEST_CARDS } from '../../dev/api/testCards';
 import { captureScreen } from '../support/captureScreen';
-import { submitNewCard, TEST_CARDS } from '../support/checkout';
 import { test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
+import { openTab, signIn } from '../support/steps/app';
+import { submitNewCard } from '../support/steps/checkout';
 
 async function openChargeRequests(page, customer) {
   await signIn(page, customer);

@@ -1,8 +1,8 @@
-import { openTab, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { payWithNewCard, pressPay, signInToCheckout } from '../support/checkout';
 import { test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
+import { openTab, signIn } from '../support/steps/app';
+import { payWithNewCard, pressPay, signInToCheckout } from '../support/steps/checkout';
 
 test('a party with a pack, a member rate and credit', async ({
   page,

@@ -1,8 +1,8 @@
-import { createActiveCustomer, LONG_NAMES, TYPICAL_NAMES } from '../support/activeCustomer';
-import { signIn } from '../support/app';
-import { captureLoadingState, captureState } from '../support/captureState';
+import { captureLoadingState, captureState } from '../support/captureScreen';
+import { createActiveCustomer, LONG_NAMES, TYPICAL_NAMES } from '../support/data/activeCustomer';
 import { test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
+import { signIn } from '../support/steps/app';
 
 async function openInbox(page, customer) {
   await signIn(page, customer);

@@ -1,7 +1,8 @@
-import { openApp, signIn } from '../support/app';
-import { captureState } from '../support/captureState';
-import { createPaymentLink, payWithNewCard } from '../support/checkout';
+import { captureState } from '../support/captureScreen';
+import { createPaymentLink } from '../support/data/paymentLink';
 import { test } from '../support/fixtures';
+import { openApp, signIn } from '../support/steps/app';
+import { payWithNewCard } from '../support/steps/checkout';
 
 /** Signs in as a new user whom `customer` has invited, and returns that user's payment link. */
 async function signInAsCompanion({ page, backend, business, customer }, sessionOverrides) {

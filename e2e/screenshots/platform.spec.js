@@ -1,7 +1,7 @@
-import { openTab, setPhonePermissions, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { goOffline } from '../support/network';
+import { openTab, setPhonePermissions, signIn } from '../support/steps/app';
 
 const QUEUED_BANNER_COUNT = 30;
 

@@ -1,9 +1,10 @@
-import { openTab, signIn } from '../support/app';
-import { captureLoadingState, captureState } from '../support/captureState';
+import { captureLoadingState, captureState } from '../support/captureScreen';
+import { createFullSession } from '../support/data/fullSession';
 import { test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
-import { createFullSession } from '../support/schedule';
-import { openBookingDetail, openWallet } from '../support/visit';
+import { openTab, signIn } from '../support/steps/app';
+import { openBookingDetail } from '../support/steps/bookings';
+import { openWallet } from '../support/steps/wallet';
 
 /** Presses `buttonName`, and captures its screen while the `pattern` requests fail and then stall. */
 async function captureRequestStates(page, { name, buttonName, pattern }) {

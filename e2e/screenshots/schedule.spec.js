@@ -1,8 +1,8 @@
-import { captureScreen } from '../support/captureScreen';
-import { captureLoadingState, captureState } from '../support/captureState';
+import { captureLoadingState, captureScreen, captureState } from '../support/captureScreen';
+import { createFullSession } from '../support/data/fullSession';
 import { test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
-import { createFullSession, openSchedule } from '../support/schedule';
+import { openSchedule } from '../support/steps/schedule';
 
 test('a day of classes', async ({ page, business, customer }) => {
   const { createMoney, createSession, getTime } = business;

@@ -1,8 +1,8 @@
-import { captureScreen } from '../support/captureScreen';
-import { captureState } from '../support/captureState';
+import { captureScreen, captureState } from '../support/captureScreen';
+import { createFullSession } from '../support/data/fullSession';
 import { test } from '../support/fixtures';
 import { failRequests, goOffline } from '../support/network';
-import { createFullSession, openSessionDetail, submitCompanion } from '../support/schedule';
+import { openSessionDetail, submitCompanion } from '../support/steps/schedule';
 
 test('a class and its party', async ({ page, business, customer }) => {
   const waiver = await business.createWaiver({ title: 'Health form' });

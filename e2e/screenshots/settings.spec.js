@@ -1,8 +1,8 @@
-import { createActiveCustomer, LONG_NAMES, TYPICAL_NAMES } from '../support/activeCustomer';
-import { openTab, setPhonePermissions, signIn } from '../support/app';
-import { captureLoadingState, captureState } from '../support/captureState';
+import { captureLoadingState, captureState } from '../support/captureScreen';
+import { createActiveCustomer, LONG_NAMES, TYPICAL_NAMES } from '../support/data/activeCustomer';
 import { test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
+import { openTab, setPhonePermissions, signIn } from '../support/steps/app';
 
 test('the Settings tab', async ({ page, backend }) => {
   const { customer } = await createActiveCustomer(backend, TYPICAL_NAMES);

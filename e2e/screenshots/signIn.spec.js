@@ -1,8 +1,8 @@
-import { enterAuthCode, submitEmail } from '../support/account';
-import { openApp } from '../support/app';
-import { captureState } from '../support/captureState';
+import { captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { failRequests, makeServerUnreachable, stallRequests } from '../support/network';
+import { openApp } from '../support/steps/app';
+import { enterAuthCode, submitEmail } from '../support/steps/auth';
 
 test('sign in', async ({ page }) => {
   await openApp(page);
@@ -17,6 +17,7 @@ test('sign in', async ({ page }) => {
 });
 
 test('code', async ({ page, backend }) => {
+  await openApp(page);
   await submitEmail(page, backend.createEmail('alex'));
   await enterAuthCode(page, '481');
   await captureState(page, 'code', 'Check your email');

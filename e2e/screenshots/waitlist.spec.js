@@ -1,9 +1,8 @@
-import { signIn } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
-import { captureState } from '../support/captureState';
+import { captureScreen, captureState } from '../support/captureScreen';
+import { createFullSession } from '../support/data/fullSession';
 import { test } from '../support/fixtures';
 import { goOffline } from '../support/network';
-import { createFullSession } from '../support/schedule';
+import { signIn } from '../support/steps/app';
 
 async function openWaitlistEntry(page, customer, session) {
   await signIn(page, customer);

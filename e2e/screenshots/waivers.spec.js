@@ -1,8 +1,8 @@
-import { openTab, signIn } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
-import { captureState } from '../support/captureState';
+import { captureScreen, captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { advanceToCheckinWindow, drawSignature, openBookingDetail } from '../support/visit';
+import { openTab, signIn } from '../support/steps/app';
+import { openBookingDetail } from '../support/steps/bookings';
+import { drawSignature } from '../support/steps/waivers';
 
 const HEALTH_WAIVER = {
   title: 'Health form',
@@ -47,7 +47,7 @@ test('the prompt that blocks check-in', async ({ page, backend, business, custom
   const { id } = await business.createWaiver();
   const session = await business.createSession({ waiverIds: [id] });
   await customer.book(session);
-  await advanceToCheckinWindow(backend, session);
+  await backend.advanceToCheckinWindow(session);
   await openBookingDetail(page, customer, session);
   await page.getByRole('button', { name: 'Check in', exact: true }).click();
   await page.getByRole('dialog').waitFor();

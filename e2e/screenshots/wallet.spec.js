@@ -1,9 +1,8 @@
-import { openTab } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
-import { captureLoadingState, captureState } from '../support/captureState';
+import { captureLoadingState, captureScreen, captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
-import { openWallet } from '../support/visit';
+import { openTab } from '../support/steps/app';
+import { openWallet } from '../support/steps/wallet';
 
 /** Books two classes with a guest, and cancels the first. */
 async function createOrderHistory(business, customer) {

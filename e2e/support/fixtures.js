@@ -1,7 +1,7 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
-import { advanceClockToMorning, backend } from './backend';
 import { collectConsoleProblems } from './consoleProblems';
+import { advanceClockToMorning, backend } from './data/backend';
 
 export { expect };
 

@@ -1,24 +1,23 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
 
-import { CountdownTag } from './CountdownTag';
 import { recordServerTime } from '../stores/clockStore';
 
-describe('CountdownTag', () => {
-  beforeEach(async () => {
-    jest.useFakeTimers({ now: Date.parse('2027-01-14T12:00:00Z') });
-    recordServerTime(Date.parse('2027-01-14T09:00:00Z'));
-    await renderAsync(<CountdownTag expiresAt="2027-01-14T09:00:05Z" />);
-  });
+import { CountdownTag } from './CountdownTag';
 
-  afterEach(() => jest.useRealTimers());
+beforeEach(async () => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-14T12:00:00Z') });
+  recordServerTime(Date.parse('2027-01-14T09:00:00Z'));
+  await renderAsync(<CountdownTag expiresAt="2027-01-14T09:00:05Z" />);
+});
 
-  it('counts on the server’s clock when the phone’s is wrong', () => {
-    expect(screen.getByText('0:05 left')).toBeVisible();
-  });
+afterEach(() => jest.useRealTimers());
 
-  it('reads "Expired" at the deadline', async () => {
-    await act(async () => jest.advanceTimersByTime(5000));
+it('counts on the server’s clock when the phone’s is wrong', () => {
+  expect(screen.getByText('0:05 left')).toBeOnTheScreen();
+});
 
-    expect(screen.getByText('Expired')).toBeVisible();
-  });
+it('reads "Expired" at the deadline', async () => {
+  await act(async () => jest.advanceTimersByTime(5000));
+
+  expect(screen.getByText('Expired')).toBeOnTheScreen();
 });

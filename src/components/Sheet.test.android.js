@@ -11,6 +11,6 @@ it('closes on Android’s back button and stays on the screen below', async () =
 
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
-  expect(screen.queryByText('Sign out?')).toBeNull();
+  expect(screen.queryByText('Sign out?')).not.toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
 });

@@ -1,8 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { SheetUnderlay } from './SheetUnderlay';
 import { registerOpenSheet, useSheetStore } from '../stores/sheetStore';
+
+import { SheetUnderlay } from './SheetUnderlay';
 
 function renderUnderlay() {
   render(
@@ -21,7 +22,7 @@ it('hides the screens from TalkBack while any sheet is open', () => {
 
   act(unregisterFirstSheet);
 
-  expect(screen.queryByText('Settings')).toBeNull();
+  expect(screen.queryByText('Settings')).not.toBeOnTheScreen();
 });
 
 it('exposes the screens once the last sheet has closed', () => {
@@ -30,5 +31,5 @@ it('exposes the screens once the last sheet has closed', () => {
 
   act(unregisterSheet);
 
-  expect(screen.getByText('Settings')).toBeVisible();
+  expect(screen.getByText('Settings')).toBeOnTheScreen();
 });

@@ -11,15 +11,15 @@ import { useUserMutation } from './useApiMutation';
 const RENAMED_USER = createUser({ name: 'Maya Reid' });
 
 async function renderMutation(options) {
-  const environment = await renderAppHook(
+  const app = await renderAppHook(
     () => ({
       name: useAccount().data?.name,
       mutation: useUserMutation({ request: updateAccount, ...options }),
     }),
     { routes: { 'PATCH /account': RENAMED_USER } },
   );
-  await waitFor(() => expect(environment.result.current.name).toBe('Maya Okafor'));
-  return environment;
+  await waitFor(() => expect(app.result.current.name).toBe('Maya Okafor'));
+  return app;
 }
 
 function submitNames(result, names) {

@@ -44,6 +44,13 @@ export const createBooking = defineFactory({
   createdAt: NOW,
 });
 
+export const createHold = defineFactory({
+  ...createBooking(),
+  status: 'pending_payment',
+  holdExpiresAt: '2027-01-14T09:10:00+00:00',
+  checkinCode: undefined,
+});
+
 export const createCancellationPreview = defineFactory({
   isRefundable: true,
   cancelCutoffAt: '2027-01-14T16:00:00+00:00',

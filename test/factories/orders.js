@@ -39,6 +39,22 @@ export const createOrder = defineFactory({
   paidAt: NOW,
 });
 
+export const createPendingOrder = defineFactory({
+  ...createOrder(),
+  status: 'pending',
+  payments: [],
+  receiptNo: undefined,
+  paidAt: undefined,
+});
+
+export const CHALLENGE_URL = 'https://bank.test/challenge';
+
+export const createChallengedOrder = defineFactory({
+  ...createPendingOrder(),
+  challengeUrl: CHALLENGE_URL,
+  lastPaymentAttempt: { status: 'requires_challenge' },
+});
+
 export const createQuote = defineFactory({
   ...PRICING,
   quoteHash: 'quote-hash',

@@ -27,4 +27,9 @@ export const createSession = defineFactory({
   viewer: createSessionViewer(),
 });
 
+/** Returns the default session with the given properties of its `viewer` replaced. */
+export function createSessionWithViewer(viewer, overrides) {
+  return createSession({ viewer: createSessionViewer(viewer), ...overrides });
+}
+
 export const createScheduleDay = defineFactory({ date: '2027-01-14', categories: ['class'] });

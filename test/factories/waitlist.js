@@ -1,4 +1,4 @@
-import { defineFactory } from './common';
+import { defineFactory, NOW } from './common';
 import { createSessionSummary } from './sessions';
 
 export const createWaitlistEntry = defineFactory({
@@ -9,4 +9,11 @@ export const createWaitlistEntry = defineFactory({
   partySize: 1,
   position: 1,
   status: 'waiting',
+});
+
+export const createOffer = defineFactory({
+  ...createWaitlistEntry(),
+  status: 'offered',
+  offeredAt: NOW,
+  offerExpiresAt: '2027-01-14T09:15:00+00:00',
 });

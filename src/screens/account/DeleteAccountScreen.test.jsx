@@ -28,66 +28,64 @@ function createPreviewOfBusiness(overrides) {
   });
 }
 
-describe('DeleteAccountScreen', () => {
-  it('lists each cancelled booking with its refund', async () => {
-    const booking = {
-      bookingId: 'booking-1',
-      session: createSessionSummary(),
-      cancellation: createCancellationPreview(),
-    };
-    await renderDeletion({ preview: createPreviewOfBusiness({ bookings: [booking] }) });
+it('lists each cancelled booking with its refund', async () => {
+  const booking = {
+    bookingId: 'booking-1',
+    session: createSessionSummary(),
+    cancellation: createCancellationPreview(),
+  };
+  await renderDeletion({ preview: createPreviewOfBusiness({ bookings: [booking] }) });
 
-    expect(await screen.findByText('Vinyasa Flow')).toBeVisible();
-    expect(screen.getByText('£15.00 refunded to Visa ···· 4242')).toBeVisible();
-  });
+  expect(await screen.findByText('Vinyasa Flow')).toBeOnTheScreen();
+  expect(screen.getByText('£15.00 refunded to Visa ···· 4242')).toBeOnTheScreen();
+});
 
-  it('shows a lost balance in the currency of its business', async () => {
-    const business = createBusiness({ currency: 'JPY', currencyDigits: 0 });
-    const wallet = createWallet({ creditBalance: createMoney(1050, 'JPY') });
-    await renderDeletion({ preview: createPreviewOfBusiness({ business, wallet }) });
+it('shows a lost balance in the currency of its business', async () => {
+  const business = createBusiness({ currency: 'JPY', currencyDigits: 0 });
+  const wallet = createWallet({ creditBalance: createMoney(1050, 'JPY') });
+  await renderDeletion({ preview: createPreviewOfBusiness({ business, wallet }) });
 
-    expect(await screen.findByText('¥1,050 account credit')).toBeVisible();
-  });
+  expect(await screen.findByText('¥1,050 account credit')).toBeOnTheScreen();
+});
 
-  it('disables deletion until the preview has loaded', async () => {
-    await renderDeletion({ preview: NO_RESPONSE });
+it('disables deletion until the preview has loaded', async () => {
+  await renderDeletion({ preview: NO_RESPONSE });
 
-    expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeDisabled();
-  });
+  expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
 
-  it('disables deletion while offline', async () => {
-    const { phone } = await renderDeletion();
-    await screen.findByText('This can’t be undone');
+it('disables deletion while offline', async () => {
+  const { phone } = await renderDeletion();
+  await screen.findByText('This can’t be undone');
 
-    await phone.setIsConnected(false);
+  await phone.setIsConnected(false);
 
-    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
-  });
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
 
-  it('deletes nothing when the user keeps the account', async () => {
-    const { server } = await renderDeletion();
-    await pressButton('Delete my account');
+it('deletes nothing when the user keeps the account', async () => {
+  const { server } = await renderDeletion();
+  await pressButton('Delete my account');
 
-    await pressButton('Keep my account');
+  await pressButton('Keep my account');
 
-    expect(server.getRequests('DELETE /account')).toEqual([]);
-  });
+  expect(server.getRequests('DELETE /account')).toEqual([]);
+});
 
-  it('returns to Sign in once the account is deleted', async () => {
-    await renderDeletion();
-    await pressButton('Delete my account');
+it('returns to Sign in once the account is deleted', async () => {
+  await renderDeletion();
+  await pressButton('Delete my account');
 
-    await pressButton('Delete for good');
+  await pressButton('Delete for good');
 
-    expect(await screen.findByRole('button', { name: 'Send code' })).toBeVisible();
-  });
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});
 
-  it('shows a failed deletion in the sheet', async () => {
-    await renderDeletion({ response: createErrorResponse(503, 'service_unavailable') });
-    await pressButton('Delete my account');
+it('shows a failed deletion in the sheet', async () => {
+  await renderDeletion({ response: createErrorResponse(503, 'service_unavailable') });
+  await pressButton('Delete my account');
 
-    await pressButton('Delete for good');
+  await pressButton('Delete for good');
 
-    expect(await screen.findByText('Passfold is unavailable right now')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText('Passfold is unavailable right now')).toBeOnTheScreen();
 });

@@ -14,13 +14,13 @@ const PREVIEW_ROUTE = 'GET /bookings/:id/cancellation-preview';
 const CANCEL_ROUTE = 'POST /bookings/:id/cancel';
 
 async function openCancellationSheet(preview = createCancellationPreview()) {
-  const environment = await renderBookingDetail({ routes: { [PREVIEW_ROUTE]: preview } });
-  environment.updateBookingOn(CANCEL_ROUTE, {
+  const app = await renderBookingDetail({ routes: { [PREVIEW_ROUTE]: preview } });
+  app.updateBookingOn(CANCEL_ROUTE, {
     status: 'cancelled',
     cancellationReason: 'cancelled_by_booker',
   });
   await pressButton('Cancel booking');
-  return environment;
+  return app;
 }
 
 async function findSheetButton(name, options) {

@@ -52,7 +52,7 @@ describe('Check in', () => {
 
 describe('Check in with an unsigned waiver', () => {
   async function openWaiverFromCheckin() {
-    const environment = await renderBookingDetail({
+    const app = await renderBookingDetail({
       now: INSIDE_WINDOW,
       booking: createBooking({ waivers: [createWaiverStatus()] }),
       routes: {
@@ -64,7 +64,7 @@ describe('Check in with an unsigned waiver', () => {
     await pressButton('Check in');
     await pressButton('Sign form');
     await screen.findByText('Your signature');
-    return environment;
+    return app;
   }
 
   it('finishes by itself after the waiver is signed', async () => {

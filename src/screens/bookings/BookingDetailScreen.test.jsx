@@ -7,7 +7,7 @@ import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { renderBookingDetail } from '../../../test/renderBookingDetail';
 
-const unpaidCompanion = createParticipant({
+const UNPAID_COMPANION = createParticipant({
   id: 'participant-2',
   name: 'Jo Park',
   isCaller: false,
@@ -74,7 +74,7 @@ describe('the ticket', () => {
     await renderBookingDetail({ booking: createBooking(changes) });
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
-    expect(screen.queryByRole('img', { name: 'Check-in QR code' })).toBeNull();
+    expect(screen.queryByRole('img', { name: 'Check-in QR code' })).not.toBeOnTheScreen();
   });
 
   it('loads again after Retry', async () => {
@@ -92,7 +92,7 @@ describe('the ticket', () => {
 });
 
 describe('the party', () => {
-  const booking = createBooking({ participants: [createParticipant(), unpaidCompanion] });
+  const booking = createBooking({ participants: [createParticipant(), UNPAID_COMPANION] });
 
   it('shows who has yet to pay, and the deadline', async () => {
     await renderBookingDetail({ booking });
@@ -116,7 +116,7 @@ describe('for a companion', () => {
   const booker = createParticipant({ isCaller: false });
 
   it('offers payment until they have paid', async () => {
-    const participants = [booker, { ...unpaidCompanion, isCaller: true }];
+    const participants = [booker, { ...UNPAID_COMPANION, isCaller: true }];
 
     await renderBookingDetail({
       booking: createBooking({ isBooker: false, checkinCode: undefined, participants }),
@@ -130,7 +130,7 @@ describe('for a companion', () => {
 
     await renderBookingDetail({ booking: createBooking({ isBooker: false, participants }) });
 
-    expect(screen.queryByRole('button', { name: 'Check in' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Check in' })).not.toBeOnTheScreen();
   });
 });
 

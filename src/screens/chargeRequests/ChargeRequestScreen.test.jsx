@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { CHALLENGE_URL, createChallengedOrder, submitNewCard } from '../../../test/checkout';
 import {
+  CHALLENGE_URL,
+  createChallengedOrder,
   createChargeRequest,
   createMoney,
   createOrder,
@@ -9,7 +10,7 @@ import {
   createWallet,
 } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/interactions';
+import { pressButton, submitNewCard } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 const REQUEST_ROUTE = 'GET /charge-requests/:id';

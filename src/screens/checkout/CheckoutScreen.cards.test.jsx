@@ -1,9 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { renderCheckout, submitNewCard } from '../../../test/checkout';
 import { createSavedCard } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/interactions';
+import {
+  pressButton,
+  pressCheckbox,
+  selectOption,
+  submitNewCard,
+} from '../../../test/interactions';
+import { renderCheckout } from '../../../test/renderCheckout';
 
 const PAY_ROUTE = 'POST /orders/:id/pay';
 const CARD_NUMBER = '5555555555554444';
@@ -20,7 +25,7 @@ describe('saved cards', () => {
     const { server } = await renderCheckout({ routes: { 'GET /cards': { items } } });
 
     await pressButton(/Change/);
-    await userEvent.press(await screen.findByRole('radio', { name: /1881/ }));
+    await selectOption(/1881/);
     await pressButton('Pay £15.00');
 
     expect(server.getRequests(PAY_ROUTE)[0].body.savedCardId).toBe('card-2');
@@ -84,7 +89,7 @@ describe('new card', () => {
   it('pays with the token and the choice to save the card', async () => {
     const { server } = await renderNewCardForm();
 
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Save this card' }));
+    await pressCheckbox('Save this card');
     await submitNewCard(CARD_NUMBER);
     await pressButton('Pay £15.00');
 

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createHold, renderCheckout } from '../../../test/checkout';
-import { createBooking, createQuote, createSession } from '../../../test/factories';
+import { createBooking, createHold, createQuote, createSession } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
+import { renderCheckout } from '../../../test/renderCheckout';
 
 const RELEASE_ROUTE = 'POST /bookings/:id/release';
 

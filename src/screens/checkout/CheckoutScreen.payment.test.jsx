@@ -3,12 +3,15 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import {
   CHALLENGE_URL,
   createChallengedOrder,
+  createMoney,
+  createOrder,
+  createPayment,
   createPendingOrder,
-  renderCheckout,
-} from '../../../test/checkout';
-import { createMoney, createOrder, createPayment, createQuote } from '../../../test/factories';
+  createQuote,
+} from '../../../test/factories';
 import { createErrorResponse, NO_RESPONSE, TIMEOUT } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
+import { renderCheckout } from '../../../test/renderCheckout';
 
 const PAY_ROUTE = 'POST /orders/:id/pay';
 const ORDER_ROUTE = 'GET /orders/:id';
@@ -56,14 +59,23 @@ describe('payment', () => {
     expect(await screen.findByText('Paying needs a connection')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pay £15.00' })).toBeDisabled();
   });
+});
 
-  it('shows the provider’s reason for a decline', async () => {
-    const decline = createErrorResponse(402, 'card_declined', { reason: 'insufficient funds' });
+describe('a declined card', () => {
+  const routes = {
+    [PAY_ROUTE]: createErrorResponse(402, 'card_declined', { reason: 'insufficient funds' }),
+  };
 
-    await renderAndPay({ routes: { [PAY_ROUTE]: decline } });
+  it('shows the provider’s reason', async () => {
+    await renderAndPay({ routes });
 
     expect(await screen.findByText(/Card declined: insufficient funds/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Try another card' })).toBeEnabled();
+  });
+
+  it('offers another card', async () => {
+    await renderAndPay({ routes });
+
+    expect(await screen.findByRole('button', { name: 'Try another card' })).toBeEnabled();
   });
 });
 

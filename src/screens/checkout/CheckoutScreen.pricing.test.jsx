@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createHold, renderCheckout } from '../../../test/checkout';
 import {
+  createHold,
   createMoney,
   createOrderLine,
   createPack,
@@ -13,7 +13,8 @@ import {
   createWallet,
 } from '../../../test/factories';
 import { createErrorResponse, NO_RESPONSE } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/interactions';
+import { enterText, pressButton, pressSwitch } from '../../../test/interactions';
+import { renderCheckout } from '../../../test/renderCheckout';
 
 const QUOTE_ROUTE = 'POST /orders/:id/quote';
 const CREDIT_WALLET = createWallet({ creditBalance: createMoney(400) });
@@ -72,7 +73,7 @@ describe('pass choice', () => {
   it('quotes with the pass when the user prefers it', async () => {
     const { server } = await renderCheckout({ quote: { hasPassChoice: true } });
 
-    await userEvent.press(await screen.findByRole('switch', { name: /Use my pass instead/ }));
+    await pressSwitch(/Use my pass instead/);
 
     expect(server.getRequests(QUOTE_ROUTE).at(-1).body.preferPass).toBe(true);
   });
@@ -80,7 +81,7 @@ describe('pass choice', () => {
   it('stores the choice for the business', async () => {
     const { phone } = await renderCheckout({ quote: { hasPassChoice: true } });
 
-    await userEvent.press(await screen.findByRole('switch', { name: /Use my pass instead/ }));
+    await pressSwitch(/Use my pass instead/);
 
     expect(await phone.getStoredText()).toContain('{"business-1":true}');
   });
@@ -95,7 +96,7 @@ describe('credit', () => {
       },
     });
 
-    await userEvent.press(await screen.findByRole('switch', { name: /Use credit/ }));
+    await pressSwitch(/Use credit/);
 
     expect(await screen.findByRole('button', { name: 'Pay £11.00' })).toBeEnabled();
   });
@@ -104,7 +105,7 @@ describe('credit', () => {
     const quoteRoute = ({ body }) => (body.applyCredit ? NO_RESPONSE : createQuote());
     await renderCheckout({ routes: { 'GET /wallet': CREDIT_WALLET, [QUOTE_ROUTE]: quoteRoute } });
 
-    await userEvent.press(await screen.findByRole('switch', { name: /Use credit/ }));
+    await pressSwitch(/Use credit/);
 
     expect(screen.getByRole('button', { name: 'Pay £15.00' })).toBeDisabled();
   });
@@ -126,7 +127,7 @@ describe('voucher', () => {
 
   async function submitVoucherCode(code) {
     await pressButton(/Add code/);
-    await userEvent.paste(await screen.findByLabelText('Voucher code'), code);
+    await enterText('Voucher code', code);
     await pressButton('Apply voucher');
   }
 
@@ -185,7 +186,7 @@ describe('voucher', () => {
     await screen.findByText('£4.00 applied');
     server.setRoute(QUOTE_ROUTE, createErrorResponse(422, 'invalid_voucher', { reason: 'spent' }));
 
-    await userEvent.press(screen.getByRole('switch', { name: /Use credit/ }));
+    await pressSwitch(/Use credit/);
 
     expect(await screen.findByRole('button', { name: 'Continue without it' })).toBeOnTheScreen();
   });

@@ -4,26 +4,24 @@ import { createBooking, createOrder } from '../../../test/factories';
 import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
-describe('OrdersScreen', () => {
-  it('says when there is no order', async () => {
-    await renderApp({ route: { name: 'Orders' } });
+it('says when there is no order', async () => {
+  await renderApp({ route: { name: 'Orders' } });
 
-    expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
+});
+
+it('opens the receipt of an order', async () => {
+  const order = createOrder();
+  await renderApp({
+    route: { name: 'Orders' },
+    routes: {
+      'GET /orders': { items: [order] },
+      'GET /orders/order-1': order,
+      'GET /bookings/:id': createBooking(),
+    },
   });
 
-  it('opens the receipt of an order', async () => {
-    const order = createOrder();
-    await renderApp({
-      route: { name: 'Orders' },
-      routes: {
-        'GET /orders': { items: [order] },
-        'GET /orders/order-1': order,
-        'GET /bookings/:id': createBooking(),
-      },
-    });
+  await pressButton(/Vinyasa Flow/);
 
-    await pressButton(/Vinyasa Flow/);
-
-    expect(await screen.findByText('001042')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText('001042')).toBeOnTheScreen();
 });

@@ -18,47 +18,46 @@ function renderReceipt(order) {
   });
 }
 
-describe('ReceiptScreen', () => {
-  it('names the pack that covers a line', async () => {
-    await renderReceipt({
-      lines: [
-        createOrderLine({
-          amount: createMoney(0),
-          coverage: { type: 'pack', name: '10-class pack' },
-        }),
-      ],
-    });
-
-    expect(await screen.findByText('Covered by 10-class pack')).toBeOnTheScreen();
+it('names the pack that covers a line', async () => {
+  await renderReceipt({
+    lines: [
+      createOrderLine({
+        amount: createMoney(0),
+        coverage: { type: 'pack', name: '10-class pack' },
+      }),
+    ],
   });
 
-  it('shows where and when a refund went', async () => {
-    await renderReceipt({ status: 'refunded', refunds: [createRefund({ at: NOW })] });
+  expect(await screen.findByText('Covered by 10-class pack')).toBeOnTheScreen();
+});
 
-    expect(await screen.findByText('Visa ···· 4242 · 14 Jan')).toBeOnTheScreen();
+it('shows where and when a refund went', async () => {
+  await renderReceipt({ status: 'refunded', refunds: [createRefund({ at: NOW })] });
+
+  expect(await screen.findByText('Visa ···· 4242 · 14 Jan')).toBeOnTheScreen();
+});
+
+it('marks a paid order with a refund as partly refunded', async () => {
+  await renderReceipt({ refunds: [createRefund({ amount: createMoney(500), at: NOW })] });
+
+  expect(await screen.findByText('Partly refunded')).toBeOnTheScreen();
+});
+
+it('explains that a failed order has no receipt', async () => {
+  await renderReceipt({ status: 'failed', receiptNo: undefined, paidAt: undefined });
+
+  expect(await screen.findByText('There’s no receipt for this')).toBeOnTheScreen();
+});
+
+it('shares the receipt as text', async () => {
+  const { services } = await renderReceipt({
+    lines: [createOrderLine({ participantName: 'Maya Okafor', isMemberRate: true })],
   });
+  await screen.findByText('Vinyasa Flow · 14 Jan');
 
-  it('marks a paid order with a refund as partly refunded', async () => {
-    await renderReceipt({ refunds: [createRefund({ amount: createMoney(500), at: NOW })] });
+  await pressButton('Share receipt');
 
-    expect(await screen.findByText('Partly refunded')).toBeOnTheScreen();
-  });
-
-  it('explains that a failed order has no receipt', async () => {
-    await renderReceipt({ status: 'failed', receiptNo: undefined, paidAt: undefined });
-
-    expect(await screen.findByText('There’s no receipt for this')).toBeOnTheScreen();
-  });
-
-  it('shares the receipt as text', async () => {
-    const { services } = await renderReceipt({
-      lines: [createOrderLine({ participantName: 'Maya Okafor', isMemberRate: true })],
-    });
-    await screen.findByText('Vinyasa Flow · 14 Jan');
-
-    await pressButton('Share receipt');
-
-    expect(services.sharing.shareText).toHaveBeenCalledWith(`Receipt from Northside Studio
+  expect(services.sharing.shareText).toHaveBeenCalledWith(`Receipt from Northside Studio
 12 Canal Wharf, Leeds
 
 Vinyasa Flow · 14 Jan
@@ -70,5 +69,4 @@ Visa ···· 4242: £15.00
 
 Receipt no.: 001042
 Date: 14 Jan 2027, 09:00`);
-  });
 });

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderCheckout } from '../../../test/checkout';
 import {
   createBooking,
   createBusiness,
@@ -9,6 +8,7 @@ import {
 } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
+import { renderCheckout } from '../../../test/renderCheckout';
 
 const LINK_ROUTE = 'GET /payment-links/:token';
 const ACCEPT_ROUTE = 'POST /payment-links/:token/accept';

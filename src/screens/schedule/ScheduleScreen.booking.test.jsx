@@ -1,13 +1,19 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createBooking, createSession, createUser } from '../../../test/factories';
+import {
+  createBooking,
+  createHold,
+  createSession,
+  createSessionWithViewer,
+  createUser,
+} from '../../../test/factories';
 import { createErrorResponse, NO_RESPONSE } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/interactions';
-import { createViewedSession, HOLD, renderSchedule } from '../../../test/scheduleFixtures';
+import { enterText, pressButton } from '../../../test/interactions';
+import { renderSchedule } from '../../../test/renderSchedule';
 
 const BOOK_BUTTON_NAME = 'Book Vinyasa Flow at 18:00';
 const ALREADY_BOOKED = createErrorResponse(409, 'already_booked', { bookingId: 'booking-1' });
-const HELD_SESSION = createViewedSession({
+const HELD_SESSION = createSessionWithViewer({
   bookingId: 'booking-9',
   bookingStatus: 'pending_payment',
 });
@@ -86,7 +92,7 @@ describe('Book on a row', () => {
     });
     await pressButton(BOOK_BUTTON_NAME);
     await screen.findByText('Something went wrong');
-    server.setRoute('POST /bookings', HOLD);
+    server.setRoute('POST /bookings', createHold());
 
     await pressButton('Try again');
 
@@ -130,7 +136,7 @@ describe('the name prompt', () => {
   }
 
   async function submitName(name) {
-    await userEvent.paste(await screen.findByLabelText('Your name'), name);
+    await enterText('Your name', name);
     await pressButton('Continue');
   }
 

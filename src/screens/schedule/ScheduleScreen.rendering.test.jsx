@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createSession } from '../../../test/factories';
-import { renderSchedule } from '../../../test/scheduleFixtures';
+import { selectOption } from '../../../test/interactions';
+import { renderSchedule } from '../../../test/renderSchedule';
 import { SessionRow } from '../../components/schedule/SessionRow';
 
 function createSessions(sessionCount) {
@@ -15,10 +16,10 @@ afterEach(() => jest.restoreAllMocks());
 it('renders a cached day with no request', async () => {
   const { server } = await renderSchedule();
   await screen.findByText('Vinyasa Flow');
-  await userEvent.press(screen.getByRole('radio', { name: /Friday 15 January/ }));
+  await selectOption(/Friday 15 January/);
   await screen.findByText('Nothing on this day');
 
-  await userEvent.press(screen.getByRole('radio', { name: /Thursday 14 January/ }));
+  await selectOption(/Thursday 14 January/);
 
   expect(screen.getByText('Vinyasa Flow')).toBeOnTheScreen();
   expect(server.getRequests('GET /sessions').map(({ query }) => query.date)).toEqual([

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createBooking,
@@ -7,10 +7,11 @@ import {
   createMoney,
   createScheduleDay,
   createSession,
+  createSessionWithViewer,
 } from '../../../test/factories';
 import { createErrorResponse, NO_RESPONSE } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/interactions';
-import { createViewedSession, renderSchedule } from '../../../test/scheduleFixtures';
+import { pressButton, selectOption } from '../../../test/interactions';
+import { renderSchedule } from '../../../test/renderSchedule';
 
 const SOUND_BATH = createSession({
   id: 'session-2',
@@ -28,10 +29,6 @@ const TWO_DAY_SCHEDULE = {
   ],
 };
 
-async function selectOption(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
 describe('rows', () => {
   it('shows the time, title, price, resource and remaining capacity', async () => {
     await renderSchedule({ sessions: [createSession({ instructorName: 'Noor' })] });
@@ -43,14 +40,14 @@ describe('rows', () => {
 
   it('shows the member price to a member', async () => {
     await renderSchedule({
-      sessions: [createViewedSession({ price: createMoney(1000), isMemberRate: true })],
+      sessions: [createSessionWithViewer({ price: createMoney(1000), isMemberRate: true })],
     });
 
     expect(await screen.findByText('£10')).toBeOnTheScreen();
   });
 
   it('says Included when a pack covers the session', async () => {
-    await renderSchedule({ sessions: [createViewedSession({ coverageName: '10-class pack' })] });
+    await renderSchedule({ sessions: [createSessionWithViewer({ coverageName: '10-class pack' })] });
 
     expect(await screen.findByText('Included')).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createCompanion, createSession } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/interactions';
-import { renderSessionDetail } from '../../../test/scheduleFixtures';
+import { enterText, pressButton, selectOption } from '../../../test/interactions';
+import { renderSessionDetail } from '../../../test/renderSessionDetail';
 
 async function openPartyEditor(options) {
   const app = await renderSessionDetail(options);
@@ -12,14 +12,14 @@ async function openPartyEditor(options) {
 }
 
 async function addCompanion(name, email = '') {
-  await userEvent.paste(await screen.findByLabelText('Their name'), name);
-  await userEvent.paste(screen.getByLabelText(/^Their email/), email);
+  await enterText('Their name', name);
+  await enterText(/^Their email/, email);
   await pressButton('Add to booking');
 }
 
 async function selectTheyPay() {
   await screen.findByRole('button', { name: 'Done' });
-  await userEvent.press(screen.getByRole('radio', { name: 'They pay' }));
+  await selectOption('They pay');
 }
 
 async function bookParty(server) {
@@ -74,7 +74,7 @@ it('saves an edit to a companion who keeps their email', async () => {
   await addCompanion('Sma', 'sam@example.com');
 
   await pressButton('Edit Sma');
-  await userEvent.paste(await screen.findByLabelText('Their name'), 'Sam');
+  await enterText('Their name', 'Sam');
   await pressButton('Save');
 
   expect(await bookParty(server)).toEqual([
@@ -104,7 +104,7 @@ it('keeps what was typed beside a specific error', async () => {
 
 it('keeps what was typed when the session fills', async () => {
   const { server } = await openPartyEditor();
-  await userEvent.paste(await screen.findByLabelText('Their name'), 'Sam');
+  await enterText('Their name', 'Sam');
   server.setRoute('GET /sessions/:id', createSession({ remainingCapacity: 0 }));
 
   await server.sendLiveEvent({ type: 'schedule' });

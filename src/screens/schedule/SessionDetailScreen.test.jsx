@@ -5,11 +5,12 @@ import {
   createBookingSummary,
   createSession,
   createSessionSummary,
+  createSessionWithViewer,
   createWaiver,
 } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
-import { createViewedSession, renderSessionDetail } from '../../../test/scheduleFixtures';
+import { renderSessionDetail } from '../../../test/renderSessionDetail';
 
 const FULL_SESSION = createSession({ remainingCapacity: 0 });
 
@@ -62,7 +63,7 @@ describe('content', () => {
   });
 
   it('names the pack that covers the session', async () => {
-    await renderSessionDetail({ session: createViewedSession({ coverageName: '10-class pack' }) });
+    await renderSessionDetail({ session: createSessionWithViewer({ coverageName: '10-class pack' }) });
 
     expect(await screen.findByText('10-class pack')).toBeOnTheScreen();
   });
@@ -87,7 +88,7 @@ describe('the main action', () => {
 
   it('opens the booking of a booked session', async () => {
     await renderSessionDetail({
-      session: createViewedSession({ bookingId: 'booking-1', bookingStatus: 'confirmed' }),
+      session: createSessionWithViewer({ bookingId: 'booking-1', bookingStatus: 'confirmed' }),
       routes: { 'GET /bookings/:id': createBooking() },
     });
 
@@ -149,7 +150,7 @@ describe('the main action', () => {
     await screen.findByText('Something went wrong');
     server.setRoute(
       'GET /sessions/:id',
-      createViewedSession({ bookingId: 'booking-1', bookingStatus: 'confirmed' }),
+      createSessionWithViewer({ bookingId: 'booking-1', bookingStatus: 'confirmed' }),
     );
 
     await server.sendLiveEvent({ type: 'booking' });

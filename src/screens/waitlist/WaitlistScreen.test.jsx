@@ -3,22 +3,14 @@ import { act, screen } from '@testing-library/react-native';
 import {
   createBooking,
   createCompanion,
+  createHold,
+  createOffer,
   createSessionSummary,
   createWaitlistEntry,
-  NOW,
 } from '../../../test/factories';
 import { createDeferredResponse, createErrorResponse } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
-import { HOLD, renderWaitlist } from '../../../test/scheduleFixtures';
-
-function createOffer(overrides) {
-  return createWaitlistEntry({
-    status: 'offered',
-    offeredAt: NOW,
-    offerExpiresAt: '2027-01-14T09:15:00+00:00',
-    ...overrides,
-  });
-}
+import { renderWaitlist } from '../../../test/renderWaitlist';
 
 describe('while waiting', () => {
   it('shows the position', async () => {
@@ -102,7 +94,7 @@ describe('with an offer', () => {
     await pressButton('Claim');
     await pressButton('Back');
 
-    await act(async () => claim.resolve(HOLD));
+    await act(async () => claim.resolve(createHold()));
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });

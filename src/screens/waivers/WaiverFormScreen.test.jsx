@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createWaiver,
@@ -7,7 +7,7 @@ import {
   NOW,
 } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/interactions';
+import { enterText, pressButton, pressCheckbox, selectOption } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { drawSignature, mockSignatureFont } from '../../../test/signature';
 
@@ -15,7 +15,7 @@ const SIGN_ROUTE = 'POST /waivers/:id/sign';
 const BASE64_PNG_PATTERN = /^iVBORw0KGgo/;
 
 async function renderWaiverForm(waiver = createWaiver(), options) {
-  const environment = await renderApp({
+  const app = await renderApp({
     route: { name: 'WaiverForm', params: { waiverId: waiver.id } },
     routes: {
       'GET /waivers': { items: [waiver] },
@@ -25,11 +25,11 @@ async function renderWaiverForm(waiver = createWaiver(), options) {
     ...options,
   });
   await screen.findByText('Your signature');
-  return environment;
+  return app;
 }
 
 function enterContact() {
-  return userEvent.paste(screen.getByLabelText('Emergency contact'), 'Jo Park');
+  return enterText('Emergency contact', 'Jo Park');
 }
 
 async function signForm() {
@@ -54,10 +54,10 @@ describe('submitting', () => {
     const { server } = await renderWaiverForm(createWaiver({ fields }));
 
     await enterContact();
-    await userEvent.press(screen.getByRole('radio', { name: 'No' }));
-    await userEvent.press(screen.getByRole('radio', { name: 'Expert' }));
-    await userEvent.paste(screen.getByLabelText('Date of birth'), '31031990');
-    await userEvent.press(screen.getByRole('checkbox', { name: 'I agree' }));
+    await selectOption('No');
+    await selectOption('Expert');
+    await enterText('Date of birth', '31031990');
+    await pressCheckbox('I agree');
     await signForm();
 
     await screen.findByText('Signed 14 Jan 2027, 09:00');
@@ -80,7 +80,7 @@ describe('submitting', () => {
       services: { screenReader: { isEnabled: async () => true } },
     });
 
-    await userEvent.paste(await screen.findByLabelText('Type your full name'), 'Maya Okafor');
+    await enterText('Type your full name', 'Maya Okafor');
     await pressButton('Submit');
 
     await screen.findByText('Signed 14 Jan 2027, 09:00');
@@ -179,6 +179,6 @@ describe('leaving', () => {
 
     await pressButton('Back');
 
-    expect(screen.queryByText('Your signature')).toBeNull();
+    expect(screen.queryByText('Your signature')).not.toBeOnTheScreen();
   });
 });

@@ -11,24 +11,22 @@ function renderWaivers(items) {
   });
 }
 
-describe('WaiversScreen', () => {
-  it('says when there is no waiver', async () => {
-    await renderWaivers([]);
+it('says when there is no waiver', async () => {
+  await renderWaivers([]);
 
-    expect(await screen.findByText('Nothing to sign')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText('Nothing to sign')).toBeOnTheScreen();
+});
 
-  it('asks again for a waiver with a newer version', async () => {
-    await renderWaivers([createWaiver({ version: 2, signedVersion: 1, signedAt: NOW })]);
+it('asks again for a waiver with a newer version', async () => {
+  await renderWaivers([createWaiver({ version: 2, signedVersion: 1, signedAt: NOW })]);
 
-    expect(await screen.findByText('Updated since you signed')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText('Updated since you signed')).toBeOnTheScreen();
+});
 
-  it('opens the answers of a signed waiver', async () => {
-    await renderWaivers([createWaiver({ signedVersion: 1, signedAt: NOW })]);
+it('opens the answers of a signed waiver', async () => {
+  await renderWaivers([createWaiver({ signedVersion: 1, signedAt: NOW })]);
 
-    await pressButton(/Health declaration/);
+  await pressButton(/Health declaration/);
 
-    expect(await screen.findByText('Jo Park')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText('Jo Park')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { createErrorResponse } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
-const products = [
+const PRODUCTS = [
   createProduct(),
   createProduct({
     id: 'product-2',
@@ -17,64 +17,62 @@ const products = [
 ];
 
 async function renderProducts({ routes, params } = {}) {
-  const environment = await renderApp({
+  const app = await renderApp({
     route: { name: 'Products', params },
-    routes: { 'GET /products': { items: products }, ...routes },
+    routes: { 'GET /products': { items: PRODUCTS }, ...routes },
   });
   await screen.findByText('10-class pack');
-  return environment;
+  return app;
 }
 
-describe('ProductsScreen', () => {
-  it('shows the price per credit of a pack', async () => {
-    await renderProducts();
+it('shows the price per credit of a pack', async () => {
+  await renderProducts();
 
-    expect(screen.getByText('10 visits, £12.00 each')).toBeOnTheScreen();
+  expect(screen.getByText('10 visits, £12.00 each')).toBeOnTheScreen();
+});
+
+it('lists the requested type first', async () => {
+  await renderProducts({ params: { firstType: 'voucher' } });
+
+  expect(screen.getAllByRole('button', { name: /^Buy / })[0]).toHaveAccessibleName(
+    'Buy Gift card',
+  );
+});
+
+it('opens Checkout with the new order', async () => {
+  const order = createOrder({
+    kind: 'product',
+    status: 'pending',
+    bookingId: undefined,
+    productId: 'product-1',
+  });
+  await renderProducts({
+    routes: {
+      'POST /products/product-1/orders': order,
+      'GET /orders/order-1': order,
+      'POST /orders/order-1/quote': createQuote(),
+    },
   });
 
-  it('lists the requested type first', async () => {
-    await renderProducts({ params: { firstType: 'voucher' } });
+  await pressButton('Buy 10-class pack');
 
-    expect(screen.getAllByRole('button', { name: /^Buy / })[0]).toHaveAccessibleName(
-      'Buy Gift card',
-    );
+  expect(await screen.findByText('To pay by card')).toBeOnTheScreen();
+});
+
+it('explains that a product was taken off sale', async () => {
+  await renderProducts({
+    routes: { 'POST /products/:id/orders': createErrorResponse(409, 'invalid_state') },
   });
 
-  it('opens Checkout with the new order', async () => {
-    const order = createOrder({
-      kind: 'product',
-      status: 'pending',
-      bookingId: undefined,
-      productId: 'product-1',
-    });
-    await renderProducts({
-      routes: {
-        'POST /products/product-1/orders': order,
-        'GET /orders/order-1': order,
-        'POST /orders/order-1/quote': createQuote(),
-      },
-    });
+  await pressButton('Buy 10-class pack');
 
-    await pressButton('Buy 10-class pack');
+  expect(await screen.findByText('That’s no longer on sale')).toBeOnTheScreen();
+});
 
-    expect(await screen.findByText('To pay by card')).toBeOnTheScreen();
-  });
+it('disables Buy offline', async () => {
+  const { phone } = await renderProducts();
 
-  it('explains that a product was taken off sale', async () => {
-    await renderProducts({
-      routes: { 'POST /products/:id/orders': createErrorResponse(409, 'invalid_state') },
-    });
+  await phone.setIsConnected(false);
 
-    await pressButton('Buy 10-class pack');
-
-    expect(await screen.findByText('That’s no longer on sale')).toBeOnTheScreen();
-  });
-
-  it('disables Buy offline', async () => {
-    const { phone } = await renderProducts();
-
-    await phone.setIsConnected(false);
-
-    expect(screen.getByRole('button', { name: 'Buy 10-class pack' })).toBeDisabled();
-  });
+  expect(screen.getByRole('button', { name: 'Buy 10-class pack' })).toBeDisabled();
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createEntitlementUsage,
@@ -9,16 +9,16 @@ import {
   createWallet,
 } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/interactions';
+import { enterText, openTab, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 async function openWalletTab(name, entitlements, routes) {
-  const environment = await renderApp({
+  const app = await renderApp({
     tab: 'Wallet',
     routes: { 'GET /wallet': createWallet({ entitlements }), ...routes },
   });
-  await userEvent.press(await screen.findByRole('tab', { name }));
-  return environment;
+  await openTab(name);
+  return app;
 }
 
 describe('Packs', () => {
@@ -93,7 +93,7 @@ describe('Passes & memberships', () => {
 describe('Vouchers', () => {
   async function addVoucherCode(code) {
     await pressButton('Add a voucher code');
-    await userEvent.paste(await screen.findByLabelText('Voucher code'), code);
+    await enterText('Voucher code', code);
     await pressButton('Add to wallet');
   }
 
@@ -140,6 +140,6 @@ describe('Vouchers', () => {
     await openWalletTab('Vouchers', [createVoucher()]);
 
     await screen.findByText('£20.00');
-    expect(screen.queryByRole('button', { name: 'Share as a gift' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Share as a gift' })).not.toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
+import { formatScheduleDate, getSessionDate } from '../../../src/utils/schedule/scheduleDates';
+
 import { openTab, signIn } from './app';
-import { formatScheduleDate, getSessionDate } from '../../src/utils/schedule/scheduleDates';
 
 export async function openSchedule(page, customer) {
   await signIn(page, customer);
@@ -28,21 +29,4 @@ export async function submitCompanion(page, { name, email = '', paysOwn = false 
   await page.getByLabel('Their email').fill(email);
   await page.getByRole('radio', { name: paysOwn ? 'They pay' : 'I’ll pay' }).click();
   await page.getByRole('button', { name: 'Add to booking' }).click();
-}
-
-/** Creates a session that another customer's party fills. `freeCapacity` cancels their booking. */
-export async function createFullSession(business, { capacity = 1, ...overrides } = {}) {
-  const session = await business.createSession({ capacity, ...overrides });
-  const booker = await business.createCustomer({ name: 'Robin Vale' });
-  const companions = Array.from({ length: capacity - 1 }, () => ({
-    name: 'Guest',
-    paysOwn: false,
-  }));
-  const booking = await booker.book(session, { companions });
-
-  return {
-    session,
-    freeCapacity: () =>
-      booker.http.post(`/bookings/${booking.id}/cancel`, { isRefundExpected: false }),
-  };
 }

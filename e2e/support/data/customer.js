@@ -1,5 +1,6 @@
+import { bookSession, createUser, linkUser } from '../../../dev/api/customers';
+
 import { getEntitlementDefaults } from './entitlementDefaults';
-import { bookSession, createUser, linkUser } from '../../dev/api/customers';
 
 /**
  * Creates a user who is linked to `business`, with functions that act as or on that customer. Pass

@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
-import { differenceInSeconds, milliseconds } from 'date-fns';
+import { differenceInSeconds, milliseconds, subMinutes } from 'date-fns';
 
-import { API_URL } from './addresses';
+import { createUniqueEmail, createUser } from '../../../dev/api/customers';
+import { createDevApi } from '../../../dev/api/devApi';
+import { API_URL } from '../addresses';
+
 import { createBusiness } from './business';
 import { getLocalTime } from './localTime';
-import { createUniqueEmail, createUser } from '../../dev/api/customers';
-import { createDevApi } from '../../dev/api/devApi';
 
 const devApi = createDevApi({ url: API_URL });
 
@@ -21,6 +22,12 @@ export const backend = {
 
   /** @param {import('date-fns').Duration} duration */
   advanceClock: (duration) => devApi.advanceClock(milliseconds(duration) / 1000),
+
+  /** Moves the clock to ten minutes before the start of `session`. */
+  async advanceToCheckinWindow(session) {
+    const { now } = await devApi.getClock();
+    await devApi.advanceClock(differenceInSeconds(subMinutes(session.startsAt, 10), now));
+  },
 
   /** Returns the code in the newest sign-in email to `email`. */
   async getAuthCode(email) {

@@ -1,13 +1,6 @@
-import { openTab, signIn } from './app';
+import { TEST_CARDS } from '../../../dev/api/testCards';
 
-/** The numbers that the fake gateway treats specially. */
-export const TEST_CARDS = {
-  approved: '4242424242424242',
-  approvedMastercard: '5555555555554444',
-  declined: '4000000000009995',
-  challenged: '4000000000003220',
-  timedOut: '4000000000000119',
-};
+import { openTab, signIn } from './app';
 
 /** Presses Book on one of today's sessions, or Resume if it is held, and waits for Checkout. */
 export async function openCheckout(page, session) {
@@ -22,8 +15,8 @@ export async function signInToCheckout(page, customer, session) {
 }
 
 /** Fills in the open new-card form and submits it. */
-export async function submitNewCard(page, number, { saveCard = false } = {}) {
-  await page.getByLabel('Card number').fill(number);
+export async function submitNewCard(page, card, { saveCard = false } = {}) {
+  await page.getByLabel('Card number').fill(card.number);
   await page.getByLabel('Expiry date').fill('0845');
   await page.getByLabel('Security code').fill('123');
   if (saveCard) {
@@ -37,20 +30,13 @@ export async function pressPay(page) {
 }
 
 /** Pays in Checkout, for a user who has no saved card. */
-export async function payWithNewCard(page, number = TEST_CARDS.approved, options = {}) {
+export async function payWithNewCard(page, card = TEST_CARDS.approved, options = {}) {
   await page.getByRole('button', { name: 'Add a card' }).click();
-  await submitNewCard(page, number, options);
+  await submitNewCard(page, card, options);
   await pressPay(page);
 }
 
 /** Returns the "Approve" or "Fail" button of the bank's 3-D Secure page. */
 export function getChallengeButton(page, name) {
   return page.frameLocator('iframe').getByRole('button', { name });
-}
-
-/** Books `session` with a self-paying companion, and returns the app's path for the link. */
-export async function createPaymentLink(booker, session, email) {
-  const companions = [{ name: 'Jo Lindqvist', email, paysOwn: true }];
-  const { id, participants } = await booker.book(session, { companions });
-  return { bookingId: id, path: new URL(participants[1].paymentUrl).pathname };
 }
