@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '../src/App';
+
 import { createDevApi } from './api/devApi';
 import { createFakePush } from './fakes/fakePush';
 import { DevTools } from './tools/DevTools';

@@ -1,9 +1,10 @@
 import { isRunningInExpoGo } from 'expo';
 import { TurboModuleRegistry } from 'react-native';
 
+import { phoneServices } from '../src/services/phoneServices';
+
 import { fakeCalendar } from './fakes/fakeCalendar';
 import { registerDevApp } from './registerDevApp';
-import { phoneServices } from '../src/services/phoneServices';
 
 const bundleUrl = TurboModuleRegistry.getEnforcing('SourceCode').getConstants().scriptURL;
 

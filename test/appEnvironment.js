@@ -2,17 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 
-import { createDefaultRoutes } from './defaultRoutes';
-import { createBusiness, createUser, NOW } from './factories';
-import { createFakeServer } from './fakeServer';
-import { clearQueryTimers } from './jest/queryTimers';
-import { createMockServices } from './mockServices';
 import { setActiveBusiness } from '../src/stores/activeBusinessStore';
 import { setCredentials } from '../src/stores/authStore';
 import { clearBanners } from '../src/stores/bannerStore';
 import { recordServerTime } from '../src/stores/clockStore';
 import { resetUserStores } from '../src/stores/createUserStore';
 import { clearNavigationRequest } from '../src/stores/navigationStore';
+
+import { createDefaultRoutes } from './defaultRoutes';
+import { createBusiness, createUser, NOW } from './factories';
+import { createFakeServer } from './fakeServer';
+import { clearQueryTimers } from './jest/queryTimers';
+import { createMockServices } from './mockServices';
 
 /**
  * @typedef {object} EnvironmentOptions

@@ -1,7 +1,8 @@
 import { renderHookAsync } from '@testing-library/react-native';
 
-import { createAppEnvironment } from './appEnvironment';
 import { AppProviders } from '../src/providers/AppProviders';
+
+import { createAppEnvironment } from './appEnvironment';
 
 /**
  * Renders a hook inside the app's providers, without any screen.

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
 
-import { useDevTools } from './DevToolsContext';
 import { ListRow } from '../../src/components/ListRow';
 import { Text } from '../../src/components/Text';
+
+import { useDevTools } from './DevToolsContext';
 
 /**
  * Runs `onRun` and closes the panel, so that the effect shows in the app. If `onRun` fails, or

@@ -1,12 +1,13 @@
 import { milliseconds } from 'date-fns/milliseconds';
 
-import { ActionRow } from './ActionRow';
-import { advanceClock } from './advanceClock';
-import { useDevTools } from './DevToolsContext';
 import { Notice } from '../../src/components/Notice';
 import { RowGroup } from '../../src/components/RowGroup';
 import { useServerTime } from '../../src/hooks/useServerTime';
 import { formatDayTime } from '../../src/utils/dateTime';
+
+import { ActionRow } from './ActionRow';
+import { advanceClock } from './advanceClock';
+import { useDevTools } from './DevToolsContext';
 
 const STEPS = [
   { title: '10 minutes', subtitle: 'Ends a checkout hold', duration: { minutes: 10 } },

@@ -2,17 +2,18 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { ChipGroup } from '../../src/components/ChipGroup';
+import { IconButton } from '../../src/components/IconButton';
+import { PageHeading } from '../../src/components/PageHeading';
+import { useAndroidBackButton } from '../../src/hooks/useAndroidBackButton';
+import { createThemedStyles, sizes, spacing } from '../../src/theme';
+
 import { ClockSection } from './ClockSection';
 import { useDevTools } from './DevToolsContext';
 import { EmailsSection } from './EmailsSection';
 import { PhoneSection } from './PhoneSection';
 import { StaffSection } from './StaffSection';
 import { TestCardsSection } from './TestCardsSection';
-import { ChipGroup } from '../../src/components/ChipGroup';
-import { IconButton } from '../../src/components/IconButton';
-import { PageHeading } from '../../src/components/PageHeading';
-import { useAndroidBackButton } from '../../src/hooks/useAndroidBackButton';
-import { createThemedStyles, sizes, spacing } from '../../src/theme';
 
 const SECTIONS = {
   Staff: StaffSection,

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DevPanel } from './DevPanel';
-import { DevToolsContext } from './DevToolsContext';
-import { TestLoginBar } from './TestLoginBar';
 import { Icon } from '../../src/components/Icon';
 import { Touchable } from '../../src/components/Touchable';
 import { useAuthStore } from '../../src/stores/authStore';
 import { createThemedStyles, spacing } from '../../src/theme';
+
+import { DevPanel } from './DevPanel';
+import { DevToolsContext } from './DevToolsContext';
+import { TestLoginBar } from './TestLoginBar';
 
 const MAX_PHONE_WIDTH = 450;
 

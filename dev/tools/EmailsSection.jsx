@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useDevTools } from './DevToolsContext';
 import { Button } from '../../src/components/Button';
 import { Card } from '../../src/components/Card';
 import { Notice } from '../../src/components/Notice';
@@ -8,6 +7,8 @@ import { QueryView } from '../../src/components/QueryView';
 import { Text } from '../../src/components/Text';
 import { findPaymentLinkRoute } from '../../src/navigation/useDeepLinks';
 import { requestNavigation } from '../../src/stores/navigationStore';
+
+import { useDevTools } from './DevToolsContext';
 
 const MAX_EMAIL_COUNT = 20;
 

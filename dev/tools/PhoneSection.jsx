@@ -1,9 +1,10 @@
-import { PushMessageRows } from './PushMessageRows';
 import { ListRow } from '../../src/components/ListRow';
 import { RowGroup } from '../../src/components/RowGroup';
 import { SectionHeading } from '../../src/components/SectionHeading';
 import { ToggleRow } from '../../src/components/ToggleRow';
 import { setFakePermissions, useFakePhoneStore } from '../fakes/fakePhoneStore';
+
+import { PushMessageRows } from './PushMessageRows';
 
 const PERMISSION_TITLES = { push: 'Allow push', calendar: 'Allow the fake calendar' };
 const MAX_CALL_COUNT = 10;

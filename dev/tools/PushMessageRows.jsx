@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { ActionRow } from './ActionRow';
-import { useDevTools } from './DevToolsContext';
 import { RowGroup } from '../../src/components/RowGroup';
 import { SectionHeading } from '../../src/components/SectionHeading';
+
+import { ActionRow } from './ActionRow';
+import { useDevTools } from './DevToolsContext';
 
 const TEST_MESSAGE = { title: 'Test message', body: 'Sent from the dev tools.' };
 

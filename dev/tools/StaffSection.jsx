@@ -1,11 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { ActionRow } from './ActionRow';
-import { CUSTOMER_ACTIONS } from './customerActions';
-import { useDevTools } from './DevToolsContext';
-import { SESSION_ACTIONS } from './sessionActions';
-import { loadStaffContext } from './staffContext';
 import { ListRow } from '../../src/components/ListRow';
 import { Notice } from '../../src/components/Notice';
 import { QueryView } from '../../src/components/QueryView';
@@ -15,6 +10,12 @@ import { useActiveBusiness } from '../../src/hooks/useActiveBusiness';
 import { useAuthStore } from '../../src/stores/authStore';
 import { formatDayTime } from '../../src/utils/dateTime';
 import { joinDetails } from '../../src/utils/text';
+
+import { ActionRow } from './ActionRow';
+import { CUSTOMER_ACTIONS } from './customerActions';
+import { useDevTools } from './DevToolsContext';
+import { SESSION_ACTIONS } from './sessionActions';
+import { loadStaffContext } from './staffContext';
 
 /** What the active business's back office can do to the signed-in user and to its sessions. */
 export function StaffSection() {

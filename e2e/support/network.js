@@ -1,5 +1,6 @@
-import { API_PORT } from './addresses';
 import { matchRoute } from '../../test/routePattern';
+
+import { API_PORT } from './addresses';
 
 /**
  * Holds the requests that match a pattern such as `GET /bookings/:id`.

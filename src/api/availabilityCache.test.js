@@ -1,7 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { applyAvailabilityEvent } from './availabilityCache';
 import { createSession } from '../../test/factories';
+
+import { applyAvailabilityEvent } from './availabilityCache';
 
 const QUERY_KEY = ['sessions', 'day'];
 

@@ -1,10 +1,11 @@
-import { createHttpClient } from './httpClient';
 import {
   createErrorResponse,
   createFakeServer,
   NETWORK_ERROR,
   TIMEOUT,
 } from '../../test/fakeServer';
+
+import { createHttpClient } from './httpClient';
 
 function requestHome(result) {
   return createHttpClient({ server: createFakeServer({ 'GET /home': result }) }).get('/home');

@@ -1,5 +1,6 @@
-import { openLiveConnection } from './liveConnection';
 import { createFakeServer } from '../../test/fakeServer';
+
+import { openLiveConnection } from './liveConnection';
 
 beforeEach(() => {
   jest.useFakeTimers();

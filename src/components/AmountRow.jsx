@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { Text } from './Text';
 
 /** A label with its formatted `value` at the far end. `color` tints both. */

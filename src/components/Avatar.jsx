@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, useTheme } from '../theme';
+import { getInitials } from '../utils/text';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { getInitials } from '../utils/text';
 
 /** The initials of `name` in a circle, or a silhouette when the name is empty. */
 export function Avatar({ name, tone = 'neutral', size = 44, style }) {

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 
 import { getTileShape, logoColors, useTheme } from '../theme';
+
 import { Avatar } from './Avatar';
 
 function getLogoColor(name) {

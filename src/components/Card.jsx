@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createThemedStyles, radius, spacing } from '../theme';
+
 import { Touchable } from './Touchable';
 
 /** A padded surface that spaces its children. With `onPress` the whole card is a button. */

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { getTileShape } from '../theme';
+
 import { ARTWORK_BY_CATEGORY } from './artwork/artworkByCategory';
 import { Gradient } from './Gradient';
 

@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { createThemedStyles, radius, sizes, spacing } from '../theme';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -2,6 +2,7 @@ import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createThemedStyles, sizes } from '../theme';
+
 import { EmptyView } from './EmptyView';
 
 /** Shown outside the navigators, so it cannot use `Screen`. */

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { TileCluster } from './artwork/TileCluster';
 import { Button } from './Button';
 import { IconTile } from './IconTile';

@@ -1,8 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../test/interactions';
+
 import { ErrorBoundary } from './ErrorBoundary';
 import { Text } from './Text';
-import { pressButton } from '../../test/interactions';
 
 it('mounts a failed tree again on Start again', async () => {
   // React logs each error that a boundary catches.

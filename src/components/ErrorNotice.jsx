@@ -1,5 +1,6 @@
-import { Notice } from './Notice';
 import { describeError } from '../utils/errorMessages';
+
+import { Notice } from './Notice';
 
 /** A failed action's `error` in the user's words. It renders nothing without one. */
 export function ErrorNotice({ error, ...noticeProps }) {

@@ -1,6 +1,7 @@
-import { EmptyView } from './EmptyView';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { describeError } from '../utils/errorMessages';
+
+import { EmptyView } from './EmptyView';
 
 /** Replaces content that failed to load: what happened, in the user's words, and Retry. */
 export function ErrorView({ error, onRetry }) {

@@ -1,5 +1,6 @@
-import { Text } from './Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+
+import { Text } from './Text';
 
 /** A field's validation message, announced when it appears. It renders nothing without one. */
 export function FieldError({ message }) {

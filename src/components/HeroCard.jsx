@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../theme';
+
 import { CategoryArtwork } from './CategoryArtwork';
 import { Gradient } from './Gradient';
 import { Touchable } from './Touchable';

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createThemedStyles, radius, sizes } from '../theme';
+
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getTileShape, useTheme } from '../theme';
+
 import { Icon } from './Icon';
 
 /** An icon on a rounded square in the colours of `tone`. */

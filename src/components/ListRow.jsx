@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFontScale } from '../hooks/useFontScale';
 import { sizes, spacing } from '../theme';
+
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';

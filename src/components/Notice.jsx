@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, spacing, useTheme } from '../theme';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

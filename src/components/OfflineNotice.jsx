@@ -1,8 +1,9 @@
 import { isToday } from 'date-fns/isToday';
 
-import { Notice } from './Notice';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { formatDayTime, formatTime } from '../utils/dateTime';
+
+import { Notice } from './Notice';
 
 function formatLastUpdated(updatedAt) {
   return `Last updated ${isToday(updatedAt) ? formatTime(updatedAt) : formatDayTime(updatedAt)}`;

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { Text } from './Text';
 
 /** A screen's large `title`, with an optional `overline` above and a `trailing` button. */

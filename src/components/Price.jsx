@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { Text } from './Text';
 
 /** A formatted price, after its struck-through `originalValue` when that differs. */

@@ -4,6 +4,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { useRefreshControlProps } from '../hooks/useRefreshControlProps';
 import { sizes, spacing } from '../theme';
+
 import { QueryFallback } from './QueryFallback';
 import { SkeletonList } from './SkeletonList';
 import { StaleDataNotice } from './StaleDataNotice';

@@ -2,6 +2,7 @@ import { Children, Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { Card } from './Card';
 import { Divider } from './Divider';
 

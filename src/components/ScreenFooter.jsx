@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { createThemedStyles, sizes, spacing } from '../theme';
+
 import { Text } from './Text';
 
 /** Holds a screen's main action. `caption` gives its terms, or the reason that it is disabled. */

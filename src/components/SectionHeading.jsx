@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { Text } from './Text';
 
 const TITLE_COLORS = { overline: 'onAccentContainer', title: 'text' };

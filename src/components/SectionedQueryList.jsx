@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
 import { createThemedStyles, radius, spacing } from '../theme';
+import { createSectionItems } from '../utils/listSections';
+
 import { Divider } from './Divider';
 import { QueryList } from './QueryList';
 import { SectionHeading } from './SectionHeading';
-import { createSectionItems } from '../utils/listSections';
 
 /**
  * A `QueryList` of the array in `query.data`. Each section looks like a `RowGroup` under a heading,

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createThemedStyles, radius, sizes, spacing } from '../theme';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

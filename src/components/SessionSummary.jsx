@@ -1,6 +1,7 @@
+import { formatDayTime } from '../utils/dateTime';
+
 import { CategoryTile } from './CategoryTile';
 import { ListRow } from './ListRow';
-import { formatDayTime } from '../utils/dateTime';
 
 /** A `ListRow` with a session's artwork and title. `subtitle` defaults to its day and time. */
 export function SessionSummary({ session, subtitle, ...rowProps }) {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { sizes, spacing } from '../theme';
+
 import { SheetContext } from './SheetContext';
 import { SheetModal } from './SheetModal';
 import { Text } from './Text';

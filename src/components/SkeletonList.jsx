@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../theme';
+
 import { Card } from './Card';
 import { Skeleton } from './Skeleton';
 

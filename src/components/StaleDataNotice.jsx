@@ -1,6 +1,7 @@
+import { useIsOnline } from '../hooks/useIsOnline';
+
 import { Notice } from './Notice';
 import { OfflineNotice } from './OfflineNotice';
-import { useIsOnline } from '../hooks/useIsOnline';
 
 /** Warns that a query's cached data may be out of date, when offline or after a failed refetch. */
 export function StaleDataNotice({ query, offlineMessage, style }) {

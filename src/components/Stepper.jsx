@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
+
 import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /** An integer between `min` and `max`, shown as `valueLabel` between a minus and a plus button. */
 export function Stepper({ value, valueLabel, min, max, decrementLabel, incrementLabel, onChange }) {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { createThemedStyles, radius, spacing } from '../theme';
+
 import { Icon } from './Icon';
 
 /** A green check that springs in. Reanimated skips the spring when the phone reduces motion. */

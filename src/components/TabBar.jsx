@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useBottomInsets } from '../hooks/useBottomInsets';
 import { createThemedStyles, radius, sizes, spacing } from '../theme';
+
 import { BottomFade } from './BottomFade';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { sizes } from '../theme';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { createThemedStyles, radius, spacing, useTheme } from '../theme';
+
 import { Card } from './Card';
 
 const NOTCH_SIZE = 24;

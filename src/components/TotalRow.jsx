@@ -1,4 +1,5 @@
 import { createThemedStyles, radius, spacing } from '../theme';
+
 import { AmountRow } from './AmountRow';
 
 /** The tinted last line of a list of amounts. */

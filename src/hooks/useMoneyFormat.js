@@ -1,5 +1,6 @@
-import { useActiveBusiness } from './useActiveBusiness';
 import { formatCompactMoney, formatMoney, formatSignedMoney } from '../utils/money';
+
+import { useActiveBusiness } from './useActiveBusiness';
 
 /** Returns the money formatters bound to `business`, which defaults to the active business. */
 export function useMoneyFormat(business) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useTheme } from '../theme';
+
 import { useIsOnline } from './useIsOnline';
 
 /**

@@ -1,8 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { renderAppHook } from '../../test/renderAppHook';
+
 import { useApiScopes } from './useApiScopes';
 import { useServerTime } from './useServerTime';
-import { renderAppHook } from '../../test/renderAppHook';
 
 it('follows the clock in the server’s responses', async () => {
   const { result, server } = await renderAppHook(() => ({

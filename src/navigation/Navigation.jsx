@@ -5,6 +5,7 @@ import { BannerHost } from '../components/notifications/BannerHost';
 import { SheetUnderlay } from '../components/SheetUnderlay';
 import { useAuthStore } from '../stores/authStore';
 import { useNavigationColors } from '../theme';
+
 import { RootNavigator } from './RootNavigator';
 import { SignedInListeners } from './SignedInListeners';
 import { useDeepLinks } from './useDeepLinks';

@@ -1,10 +1,11 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ServicesContext } from '../services/ServicesContext';
+
 import { ApiProvider } from './ApiProvider';
 import { QueryProvider } from './QueryProvider';
 import { StartupGate } from './StartupGate';
-import { ServicesContext } from '../services/ServicesContext';
 
 export function AppProviders({ services, children }) {
   return (

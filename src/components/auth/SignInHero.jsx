@@ -5,6 +5,7 @@ import { radius, spacing } from '../../theme';
 import { Gradient } from '../Gradient';
 import { Logo } from '../Logo';
 import { Text } from '../Text';
+
 import { SignInArtwork } from './SignInArtwork';
 
 // On a shorter window the artwork would push the form out of view.

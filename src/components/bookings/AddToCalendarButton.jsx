@@ -5,6 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { createCalendarEvent, createEventFile } from '../../utils/bookings/calendarEvent';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+
 import { CalendarResultSheet } from './CalendarResultSheet';
 
 const CONTROLS_BY_VARIANT = { button: Button, icon: IconButton };

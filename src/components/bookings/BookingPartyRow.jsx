@@ -5,6 +5,7 @@ import { Button } from '../Button';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { Sheet } from '../Sheet';
+
 import { ParticipantRow } from './ParticipantRow';
 
 const UNPAID_TERMS_BY_PRICING_UNIT = {

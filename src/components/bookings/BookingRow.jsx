@@ -4,6 +4,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { findUnpaidCaller } from '../../utils/bookings/bookingRules';
 import { formatDayTime } from '../../utils/dateTime';
 import { SessionSummary } from '../SessionSummary';
+
 import { BookingStatusTag } from './BookingStatusTag';
 
 /** A `RowGroup` row that opens `booking`. It shows any status other than a paid confirmation. */

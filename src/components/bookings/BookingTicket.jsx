@@ -2,6 +2,7 @@ import { formatDay, formatTimeRange } from '../../utils/dateTime';
 import { joinDetails } from '../../utils/text';
 import { SessionSummary } from '../SessionSummary';
 import { Ticket } from '../Ticket';
+
 import { BookingStatusTag } from './BookingStatusTag';
 import { BookingTicketBody } from './BookingTicketBody';
 

@@ -11,6 +11,7 @@ import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { Ticket } from '../Ticket';
 import { Touchable } from '../Touchable';
+
 import { BookingStatusTag } from './BookingStatusTag';
 
 /** A small ticket that opens `booking`, with its party and what is left to do before the visit. */

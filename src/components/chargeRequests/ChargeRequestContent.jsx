@@ -9,6 +9,7 @@ import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
 import { OfflineNotice } from '../OfflineNotice';
 import { RowGroup } from '../RowGroup';
+
 import { ChargeAmount } from './ChargeAmount';
 import { ChargeMethodRow } from './ChargeMethodRow';
 

@@ -1,4 +1,5 @@
 import { OfflineNotice } from '../OfflineNotice';
+
 import { CheckoutSubject } from './CheckoutSubject';
 import { PaymentFeedback } from './PaymentFeedback';
 import { PaymentOptions } from './PaymentOptions';

@@ -4,6 +4,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { isBeforeCancelCutoff } from '../../utils/bookings/bookingRules';
 import { formatDayTime } from '../../utils/dateTime';
 import { ScreenFooter } from '../ScreenFooter';
+
 import { PayButton } from './PayButton';
 
 function describeTerms(booking, now) {

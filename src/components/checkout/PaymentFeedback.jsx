@@ -1,5 +1,6 @@
 import { describePaymentFailure } from '../../utils/checkout/paymentProgress';
 import { Notice } from '../Notice';
+
 import { ChallengeModal } from './ChallengeModal';
 
 /**

@@ -3,6 +3,7 @@ import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { SelectedCardRow } from '../cards/SelectedCardRow';
 import { RowGroup } from '../RowGroup';
 import { ToggleRow } from '../ToggleRow';
+
 import { VoucherRow } from './VoucherRow';
 
 /** The ways to pay that can change a checkout's quote, in the order that they are applied. */

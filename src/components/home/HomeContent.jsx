@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../Button';
 import { EmptyView } from '../EmptyView';
+
 import { NextBookingCard } from './NextBookingCard';
 import { PendingActions } from './PendingActions';
 import { UpcomingSection } from './UpcomingSection';

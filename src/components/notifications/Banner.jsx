@@ -9,6 +9,7 @@ import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
 import { NotificationIcon } from './NotificationIcon';
 
 const DISPLAY_DURATION_MS = 6_000;

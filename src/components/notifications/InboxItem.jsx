@@ -5,6 +5,7 @@ import { formatDayTime } from '../../utils/dateTime';
 import { Card } from '../Card';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
+
 import { NotificationIcon } from './NotificationIcon';
 
 /** One notification in the inbox. That of a removed business has no `businessName` or `onPress`. */

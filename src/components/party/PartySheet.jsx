@@ -1,6 +1,7 @@
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Tag } from '../Tag';
+
 import { CompanionCard } from './CompanionCard';
 import { CompanionForm } from './CompanionForm';
 import { CompanionSuggestions } from './CompanionSuggestions';

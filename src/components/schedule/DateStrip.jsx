@@ -1,10 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { DateCell } from './DateCell';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { sizes } from '../../theme';
+
+import { DateCell } from './DateCell';
 
 const VISIBLE_DATE_COUNT = 7;
 const MIN_CELL_WIDTH = 47;

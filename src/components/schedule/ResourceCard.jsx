@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useFontScale } from '../../hooks/useFontScale';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { sizes, spacing } from '../../theme';
 import { describeResource } from '../../utils/schedule/sessionText';
 import { Card } from '../Card';
 import { SessionSummary } from '../SessionSummary';
+
 import { TimeSlot } from './TimeSlot';
-import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 
 const MIN_CELL_WIDTH = 74;
 

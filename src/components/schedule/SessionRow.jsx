@@ -6,6 +6,7 @@ import { formatTime } from '../../utils/dateTime';
 import { getSessionState } from '../../utils/schedule/sessionState';
 import { Button } from '../Button';
 import { Card } from '../Card';
+
 import { SessionRowContent } from './SessionRowContent';
 
 const BUTTON_LABELS_BY_STATE = { open: 'Book', held: 'Resume' };

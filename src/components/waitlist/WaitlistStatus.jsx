@@ -4,6 +4,7 @@ import { formatOrdinal } from '../../utils/text';
 import { getOfferFractionLeft } from '../../utils/waitlist/waitlistState';
 import { getOfferTitle } from '../../utils/waitlist/waitlistText';
 import { PageHeading } from '../PageHeading';
+
 import { ProgressRing } from './ProgressRing';
 
 /** The countdown of an offered `entry`, or the position of a waiting one. */

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { WaiverForm } from './WaiverForm';
 import { convertAnswersToInputs } from '../../utils/waivers/waiverAnswers';
+
+import { WaiverForm } from './WaiverForm';
 
 function createPrefill({ content, answers }) {
   return { fields: content.fields, inputs: convertAnswersToInputs(content.fields, answers) };

@@ -1,5 +1,6 @@
 import { RowGroup } from '../RowGroup';
 import { SectionHeading } from '../SectionHeading';
+
 import { WaiverRow } from './WaiverRow';
 
 /** A titled group of `WaiverStatus` rows. It renders nothing without any. */

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../Text';
+
 import { CreditMeter } from './CreditMeter';
 import { EntitlementHeroCard } from './EntitlementHeroCard';
 

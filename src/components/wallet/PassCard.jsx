@@ -1,5 +1,6 @@
 import { isEntitlementInactive } from '../../utils/wallet/entitlements';
 import { Text } from '../Text';
+
 import { EntitlementHeroCard } from './EntitlementHeroCard';
 
 const BENEFITS_BY_TYPE = { pass: 'Unlimited', membership: 'Member rate' };

@@ -11,6 +11,7 @@ import {
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
 import { Ticket } from '../Ticket';
+
 import { ShareGiftButton } from './ShareGiftButton';
 
 /** A voucher with its remaining value and code, and a share button while it can be given away. */

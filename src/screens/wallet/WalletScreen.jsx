@@ -1,16 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 
-import { BalancesTab } from './BalancesTab';
-import { PacksTab } from './PacksTab';
-import { PassesTab } from './PassesTab';
-import { VouchersTab } from './VouchersTab';
 import { Button } from '../../components/Button';
 import { PageHeading } from '../../components/PageHeading';
 import { Screen } from '../../components/Screen';
 import { WalletTabBar } from '../../components/wallet/WalletTabBar';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
 import { radius } from '../../theme';
+
+import { BalancesTab } from './BalancesTab';
+import { PacksTab } from './PacksTab';
+import { PassesTab } from './PassesTab';
+import { VouchersTab } from './VouchersTab';
 
 const Tab = createBottomTabNavigator();
 

@@ -1,5 +1,6 @@
-import { canCancelBooking, canRescheduleBooking, getCheckinWindowState } from './bookingRules';
 import { createBooking } from '../../../test/factories';
+
+import { canCancelBooking, canRescheduleBooking, getCheckinWindowState } from './bookingRules';
 
 describe('getCheckinWindowState', () => {
   it.each([

@@ -1,7 +1,8 @@
 import ICAL from 'ical.js';
 
-import { createEventFile } from './calendarEvent';
 import { createBooking, createBusiness, createSessionSummary } from '../../../test/factories';
+
+import { createEventFile } from './calendarEvent';
 
 function createFileContent(session) {
   return createEventFile(

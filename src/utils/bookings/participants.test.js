@@ -1,5 +1,6 @@
-import { describeCancelledCompanions, describeParty, formatParticipantNames } from './participants';
 import { createParticipant, NOW } from '../../../test/factories';
+
+import { describeCancelledCompanions, describeParty, formatParticipantNames } from './participants';
 
 const caller = createParticipant();
 const createOther = (name, overrides) =>

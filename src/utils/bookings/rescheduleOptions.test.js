@@ -1,10 +1,11 @@
-import { findUnavailableReason, getNextOptionsDate, mergeOptionPages } from './rescheduleOptions';
 import {
   createBooking,
   createParticipant,
   createSession,
   createSessionViewer,
 } from '../../../test/factories';
+
+import { findUnavailableReason, getNextOptionsDate, mergeOptionPages } from './rescheduleOptions';
 
 describe('getNextOptionsDate', () => {
   it('repeats the last business day of a full page', () => {

@@ -1,5 +1,6 @@
-import { describeLinePrice, describeSkippedEntitlement, listCoverageUsages } from './coverage';
 import { createOrderLine, createPack, createSessionSummary } from '../../../test/factories';
+
+import { describeLinePrice, describeSkippedEntitlement, listCoverageUsages } from './coverage';
 
 const PACK_COVERAGE = { type: 'pack', name: '10-class pack', creditsLeft: 4 };
 const PASS_COVERAGE = { type: 'pass', name: 'Monthly pass' };

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { emailSchema, nameSchema } from '../validation';
+
 import { PARTY_ERROR_MESSAGES } from './partyErrors';
 
 const optionalEmailSchema = z.pipe(

@@ -1,5 +1,6 @@
-import { buildScheduleItems } from './scheduleItems';
 import { createSession, createSessionViewer, NOW } from '../../../test/factories';
+
+import { buildScheduleItems } from './scheduleItems';
 
 function createSessionAt(hour, overrides) {
   return createSession({

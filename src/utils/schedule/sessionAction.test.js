@@ -1,5 +1,6 @@
-import { getSessionAction } from './sessionAction';
 import { createSession, createSessionViewer, NOW } from '../../../test/factories';
+
+import { getSessionAction } from './sessionAction';
 
 const WAITING_VIEWER = createSessionViewer({
   waitlistEntryId: 'entry-1',

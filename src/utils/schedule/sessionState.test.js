@@ -1,10 +1,11 @@
-import { getAvailabilityTag, listOverlappingBookings } from './sessionState';
 import {
   createBookingSummary,
   createSession,
   createSessionSummary,
   createSessionViewer,
 } from '../../../test/factories';
+
+import { getAvailabilityTag, listOverlappingBookings } from './sessionState';
 
 describe('getAvailabilityTag', () => {
   it.each([

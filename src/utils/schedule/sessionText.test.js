@@ -1,5 +1,6 @@
 import { createMoney, createSession, createSessionViewer, NOW } from '../../../test/factories';
 import { formatCompactMoney } from '../money';
+
 import {
   describeCancellationTerms,
   describePriceBasis,

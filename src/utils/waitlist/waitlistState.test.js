@@ -1,5 +1,6 @@
-import { getOfferFractionLeft, getWaitlistState } from './waitlistState';
 import { createSessionSummary, createWaitlistEntry, NOW } from '../../../test/factories';
+
+import { getOfferFractionLeft, getWaitlistState } from './waitlistState';
 
 const OFFER = createWaitlistEntry({
   status: 'offered',

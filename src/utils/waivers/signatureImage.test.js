@@ -1,7 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { renderSignaturePng } from './signatureImage';
 import { mockSignatureFont } from '../../../test/signature';
+
+import { renderSignaturePng } from './signatureImage';
 
 function countDarkPixels(base64Png) {
   const channels = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(base64Png)).readPixels();

@@ -1,9 +1,10 @@
+import { createWaiverField } from '../../../test/factories';
+
 import {
   convertInputsToAnswers,
   createInitialInputs,
   createWaiverFormSchema,
 } from './waiverAnswers';
-import { createWaiverField } from '../../../test/factories';
 
 function findErrorMessage(field, input) {
   const values = { inputs: [input], signature: { mode: 'typed', content: 'Maya' } };

@@ -1,5 +1,6 @@
-import { formatCoveredCategories, formatValidity, isPackExpiringSoon } from './entitlements';
 import { createPack, NOW } from '../../../test/factories';
+
+import { formatCoveredCategories, formatValidity, isPackExpiringSoon } from './entitlements';
 
 describe('formatValidity', () => {
   it.each([

@@ -1,6 +1,7 @@
 import { describeError } from '../errorMessages';
 import { formatMoney } from '../money';
 import { joinDetails, pluralize } from '../text';
+
 import {
   describeEntitlementType,
   ENTITLEMENT_TYPES,
