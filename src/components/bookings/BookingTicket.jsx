@@ -1,3 +1,7 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useFontScale } from '../../hooks/useFontScale';
+import { spacing } from '../../theme';
 import { formatDay, formatTimeRange } from '../../utils/dateTime';
 import { joinDetails } from '../../utils/text';
 import { SessionSummary } from '../SessionSummary';
@@ -6,10 +10,19 @@ import { Ticket } from '../Ticket';
 import { BookingStatusTag } from './BookingStatusTag';
 import { BookingTicketBody } from './BookingTicketBody';
 
+// Beyond either limit, a tag beside the title would leave the title a narrow column.
+const MAX_TITLE_LENGTH_BESIDE_TAG = 24;
+const MIN_WIDTH_BESIDE_TAG = 360;
+
 /** A booking's session and status, above its check-in code. */
 export function BookingTicket({ booking, now }) {
-  const { startsAt, endsAt, resourceName, instructorName } = booking.session;
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const { title, startsAt, endsAt, resourceName, instructorName } = booking.session;
   const time = `${formatDay(startsAt, now)}, ${formatTimeRange(startsAt, endsAt)}`;
+  const isTagBesideTitle =
+    title.length <= MAX_TITLE_LENGTH_BESIDE_TAG && width >= MIN_WIDTH_BESIDE_TAG * fontScale;
+  const tag = <BookingStatusTag booking={booking} />;
 
   return (
     <Ticket
@@ -17,11 +30,17 @@ export function BookingTicket({ booking, now }) {
         <SessionSummary
           session={booking.session}
           subtitle={`${time}\n${joinDetails(resourceName, instructorName)}`}
-          trailing={<BookingStatusTag booking={booking} />}
-        />
+          trailing={isTagBesideTitle && tag}
+        >
+          {!isTagBesideTitle && <View style={styles.tagLine}>{tag}</View>}
+        </SessionSummary>
       }
     >
       <BookingTicketBody booking={booking} now={now} />
     </Ticket>
   );
 }
+
+const styles = StyleSheet.create({
+  tagLine: { alignItems: 'flex-start', marginTop: spacing.xxs },
+});

@@ -1,5 +1,6 @@
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+import { useProduct } from '../../hooks/wallet/useProducts';
 import { SelectedCardRow } from '../cards/SelectedCardRow';
 import { RowGroup } from '../RowGroup';
 import { ToggleRow } from '../ToggleRow';
@@ -8,10 +9,12 @@ import { VoucherRow } from './VoucherRow';
 
 /** The ways to pay that can change a checkout's quote, in the order that they are applied. */
 export function PaymentOptions({ checkout }) {
-  const { quote, wallet, cardPayment, pricing, cardChoice, progress } = checkout;
+  const { order, quote, wallet, cardPayment, pricing, cardChoice, progress } = checkout;
   const { formatMoney } = useMoneyFormat();
+  const product = useProduct(order.productId).data;
   const isDisabled = !useIsOnline() || progress.isOpen;
   const hasAmountToPay = quote.total.amount > 0;
+  const isVoucherAccepted = hasAmountToPay && product?.type !== 'voucher';
 
   return (
     <RowGroup>
@@ -25,7 +28,7 @@ export function PaymentOptions({ checkout }) {
           isDisabled={isDisabled}
         />
       )}
-      {hasAmountToPay && <VoucherRow checkout={checkout} isDisabled={isDisabled} />}
+      {isVoucherAccepted && <VoucherRow checkout={checkout} isDisabled={isDisabled} />}
       {hasAmountToPay && wallet.creditBalance.amount > 0 && (
         <ToggleRow
           icon="wallet-outline"

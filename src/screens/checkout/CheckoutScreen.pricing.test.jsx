@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createHold,
@@ -7,6 +7,8 @@ import {
   createPack,
   createParticipant,
   createPayment,
+  createPendingOrder,
+  createProduct,
   createQuote,
   createSessionSummary,
   createVoucher,
@@ -139,6 +141,18 @@ describe('voucher', () => {
     await submitVoucherCode('gift-2027');
 
     expect(await screen.findByText('£4.00 applied')).toBeOnTheScreen();
+  });
+
+  it('is not offered for the purchase of a voucher', async () => {
+    await renderCheckout({
+      routes: {
+        'GET /orders/:id': createPendingOrder({ bookingId: undefined, productId: 'product-1' }),
+        'GET /products': { items: [createProduct({ type: 'voucher' })] },
+      },
+    });
+    await screen.findByText('To pay by card');
+
+    await waitFor(() => expect(screen.queryByText('Add code')).not.toBeOnTheScreen());
   });
 
   it('says why a code is refused', async () => {
