@@ -50,5 +50,13 @@ export const browserServices = {
     save: async (credentials) => localStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials)),
     clear: async () => localStorage.removeItem(CREDENTIALS_KEY),
   },
-  WebView: ({ url }) => <iframe title="Web view" src={url} style={{ flex: 1, border: 0 }} />,
+  WebView: ({ url, onError }) => (
+    <iframe
+      title="Web view"
+      src={url}
+      // A frame reports `load` for its error page too, so a request checks that `url` answers.
+      onLoad={() => fetch(url, { mode: 'no-cors' }).catch(onError)}
+      style={{ flex: 1, border: 0 }}
+    />
+  ),
 };

@@ -1,5 +1,5 @@
 import { TEST_CARDS } from '../../dev/api/testCards';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { stallRequests } from '../support/network';
 import { openTab, signIn } from '../support/steps/app';
@@ -44,6 +44,13 @@ test('3-D Secure', async ({ page, business, customer }) => {
 
   await page.getByRole('button', { name: 'Close verification' }).click();
   await captureScreen(page, 'card-challenge-closed');
+});
+
+test('a challenge page that fails to load', async ({ page, business, customer }) => {
+  await page.route('**/challenges/*', (route) => route.abort('connectionrefused'));
+  await signInToCheckout(page, customer, await business.createSession());
+  await payWithNewCard(page, TEST_CARDS.challenged);
+  await captureState(page, 'card-challenge-error', 'Your bank’s page didn’t load');
 });
 
 test('a gateway timeout', async ({ page, business, customer }) => {

@@ -1,20 +1,10 @@
-import { captureState } from '../support/captureScreen';
+import { captureLoadingState, captureState } from '../support/captureScreen';
 import { createPaymentLink } from '../support/data/paymentLink';
 import { test } from '../support/fixtures';
+import { failRequests, goOffline, stallRequests } from '../support/network';
 import { openApp, signIn } from '../support/steps/app';
 import { payWithNewCard } from '../support/steps/checkout';
-
-/** Signs in as a new user whom `customer` has invited, and returns that user's payment link. */
-async function signInAsCompanion({ page, backend, business, customer }, sessionOverrides) {
-  const companion = await backend.createUser({ name: 'Jo Lindqvist' });
-  const session = await business.createSession({
-    startsAt: business.getTime('18:00', 3),
-    ...sessionOverrides,
-  });
-  const link = await createPaymentLink(customer, session, companion.email);
-  await signIn(page, companion);
-  return link;
-}
+import { signInAsCompanion } from '../support/steps/paymentLinks';
 
 async function captureLink(page, path, { text, name }) {
   await openApp(page, path);
@@ -65,4 +55,20 @@ test('a link for another account, and an unknown link', async ({
   await signIn(page, customer);
   await captureLink(page, path, { text: 'Switch account', name: 'pay-wrong-account' });
   await captureLink(page, '/pay/unknown', { text: 'Go back', name: 'pay-unknown' });
+});
+
+test('a link that fails to load, loads and goes offline', async ({ page, backend, business, customer }) => {
+  const { path } = await signInAsCompanion({ page, backend, business, customer });
+  const stopFailing = await failRequests(page, 'GET /payment-links/:token');
+  await captureLink(page, path, { text: 'Something went wrong', name: 'pay-error' });
+
+  await stopFailing();
+  const resumeRequests = await stallRequests(page, 'GET /payment-links/:token');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureLoadingState(page, 'pay-loading');
+
+  await resumeRequests();
+  await page.getByText('invited you').waitFor();
+  await goOffline(page);
+  await captureState(page, 'pay-offline', 'Paying needs a connection');
 });
