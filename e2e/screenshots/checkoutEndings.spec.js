@@ -1,6 +1,7 @@
 import { TEST_CARDS } from '../../dev/api/testCards';
 import { captureState } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { openApp } from '../support/steps/app';
 import { payWithNewCard, signInToCheckout } from '../support/steps/checkout';
 import { signInAsCompanion } from '../support/steps/paymentLinks';
 import { openWallet } from '../support/steps/wallet';
@@ -35,7 +36,8 @@ for (const [pricingUnit, text] of [
   ['booking', 'The time to pay has ended'],
 ]) {
   test(`a companion’s deadline with pricingUnit ${pricingUnit}`, async ({ page, backend, business, customer }) => {
-    await signInAsCompanion({ page, backend, business, customer }, { pricingUnit });
+    const { path } = await signInAsCompanion({ page, backend, business, customer }, { pricingUnit });
+    await openApp(page, path);
     await page.getByRole('button', { name: 'Continue to checkout' }).click();
     await page.getByText('To pay by card').waitFor();
 
