@@ -14,7 +14,9 @@ test.beforeEach(async ({ page, business, customer }) => {
   await expect(getBookButton(page)).toBeEnabled();
 });
 
-test('acceptance check 11: offline, Book is disabled and the QR code is shown', async ({ page }) => {
+test('acceptance check 11: offline, Book is disabled and the QR code is shown', async ({
+  page,
+}) => {
   await goOffline(page);
   await expect(getBookButton(page)).toBeDisabled();
 

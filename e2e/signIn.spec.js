@@ -2,7 +2,10 @@ import { expect, test } from './support/fixtures';
 import { openApp } from './support/steps/app';
 import { enterAuthCode, submitEmail } from './support/steps/auth';
 
-test('acceptance check 1: a new email signs in by code and sees "No places yet"', async ({ page, backend }) => {
+test('acceptance check 1: a new email signs in by code and sees "No places yet"', async ({
+  page,
+  backend,
+}) => {
   const email = backend.createEmail();
 
   await openApp(page);

@@ -13,7 +13,12 @@ async function openVoucherCheckout(page, business, customer) {
   await page.getByRole('button', { name: 'Buy Gift voucher' }).click();
 }
 
-test('a challenge that passes after the hold expires', async ({ page, backend, business, customer }) => {
+test('a challenge that passes after the hold expires', async ({
+  page,
+  backend,
+  business,
+  customer,
+}) => {
   await signInToCheckout(page, customer, await business.createSession());
   await payWithNewCard(page, TEST_CARDS.challenged);
   const challengeUrl = await page.locator('iframe').getAttribute('src');
@@ -35,8 +40,16 @@ for (const [pricingUnit, text] of [
   ['participant', 'Your place was released'],
   ['booking', 'The time to pay has ended'],
 ]) {
-  test(`a companion’s deadline with pricingUnit ${pricingUnit}`, async ({ page, backend, business, customer }) => {
-    const { path } = await signInAsCompanion({ page, backend, business, customer }, { pricingUnit });
+  test(`a companion’s deadline with pricingUnit ${pricingUnit}`, async ({
+    page,
+    backend,
+    business,
+    customer,
+  }) => {
+    const { path } = await signInAsCompanion(
+      { page, backend, business, customer },
+      { pricingUnit },
+    );
     await openApp(page, path);
     await page.getByRole('button', { name: 'Continue to checkout' }).click();
     await page.getByText('To pay by card').waitFor();

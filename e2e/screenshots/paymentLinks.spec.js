@@ -57,7 +57,12 @@ test('a link for another account, and an unknown link', async ({
   await captureLink(page, '/pay/unknown', { text: 'Go back', name: 'pay-unknown' });
 });
 
-test('a link that fails to load, loads and goes offline', async ({ page, backend, business, customer }) => {
+test('a link that fails to load, loads and goes offline', async ({
+  page,
+  backend,
+  business,
+  customer,
+}) => {
   const { path } = await signInAsCompanion({ page, backend, business, customer });
   const stopFailing = await failRequests(page, 'GET /payment-links/:token');
   await captureLink(page, path, { text: 'Something went wrong', name: 'pay-error' });

@@ -52,13 +52,21 @@ test('Waivers', async ({ page, customer }) => {
   await signIn(page, customer);
   await openTab(page, 'Settings');
 
-  await captureRequestStates(page, { name: 'waivers', buttonName: 'Forms', pattern: 'GET /waivers' });
+  await captureRequestStates(page, {
+    name: 'waivers',
+    buttonName: 'Forms',
+    pattern: 'GET /waivers',
+  });
 });
 
 test('Orders', async ({ page, customer }) => {
   await openWallet(page, customer);
 
-  await captureRequestStates(page, { name: 'orders', buttonName: 'Orders', pattern: 'GET /orders' });
+  await captureRequestStates(page, {
+    name: 'orders',
+    buttonName: 'Orders',
+    pattern: 'GET /orders',
+  });
 });
 
 test('Products', async ({ page, customer }) => {

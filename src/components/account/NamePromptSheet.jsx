@@ -15,7 +15,9 @@ const resolver = zodResolver(z.object({ name: nameSchema }));
 export function NamePromptSheet({ isOpen, onClose, onSaved }) {
   const updateMutation = useUpdateAccount();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { name: '' } });
-  const submitName = handleSubmit((values) => updateMutation.mutate(values, { onSuccess: onSaved }));
+  const submitName = handleSubmit((values) =>
+    updateMutation.mutate(values, { onSuccess: onSaved }),
+  );
 
   return (
     <Sheet

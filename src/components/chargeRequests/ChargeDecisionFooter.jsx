@@ -16,7 +16,8 @@ export function ChargeDecisionFooter({ decision }) {
   const isOnline = useIsOnline();
   const isCreditInsufficient =
     Boolean(creditBalance) && getCreditAfterCharge(chargeRequest, creditBalance).amount < 0;
-  const onlineCaption = isCreditInsufficient && 'Not enough credit. You can top up at the front desk.';
+  const onlineCaption =
+    isCreditInsufficient && 'Not enough credit. You can top up at the front desk.';
 
   return (
     <ScreenFooter caption={isOnline ? onlineCaption : 'Answering needs a connection'}>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
 import { Button } from '../Button';
 import { ScreenFooter } from '../ScreenFooter';

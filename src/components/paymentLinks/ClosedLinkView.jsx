@@ -12,7 +12,9 @@ export function ClosedLinkView({ link }) {
 
   // A companion who never accepted the link is not linked to the business yet.
   function openRoute() {
-    linkMutation.mutate(link.business.id, { onSuccess: (business) => openBusiness(business, route) });
+    linkMutation.mutate(link.business.id, {
+      onSuccess: (business) => openBusiness(business, route),
+    });
   }
 
   return (

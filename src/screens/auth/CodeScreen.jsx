@@ -67,7 +67,11 @@ export function CodeScreen({ navigation, route }) {
         <Notice tone="success" title="New code sent" message="Only the newest code works." />
       )}
       <View style={styles.links}>
-        <ResendCodeLink sentAt={sentAt} isSending={sendCodeMutation.isPending} onPress={resendCode} />
+        <ResendCodeLink
+          sentAt={sentAt}
+          isSending={sendCodeMutation.isPending}
+          onPress={resendCode}
+        />
         <TextLink label="Change email" onPress={() => navigation.goBack()} />
       </View>
     </Screen>

@@ -35,7 +35,10 @@ export function SignInScreen({ navigation }) {
   // A rate limit usually means that a code, which still works, was sent a moment ago.
   const errorAction =
     sendCodeMutation.error?.code === 'rate_limited'
-      ? { actionLabel: 'I already have a code', onAction: () => openCodeScreen(sendCodeMutation.variables) }
+      ? {
+          actionLabel: 'I already have a code',
+          onAction: () => openCodeScreen(sendCodeMutation.variables),
+        }
       : { actionLabel: 'Retry', onAction: submitForm };
 
   useEffect(() => {
@@ -54,7 +57,9 @@ export function SignInScreen({ navigation }) {
         </Text>
         <Text color="textSecondary">We’ll email you a 6-digit code.</Text>
       </View>
-      {wasTokenRejected && <Notice tone="warning" {...describeError({ code: 'unauthenticated' })} />}
+      {wasTokenRejected && (
+        <Notice tone="warning" {...describeError({ code: 'unauthenticated' })} />
+      )}
       <FormTextField
         control={control}
         name="email"

@@ -60,7 +60,9 @@ export function RescheduleScreen({ navigation, route }) {
         isOnline ? 'Same price, so there’s nothing more to pay' : 'Moving needs a connection'
       }
     >
-      {rescheduleMutation.error && <Notice tone="error" {...describeRescheduleError(rescheduleMutation.error)} />}
+      {rescheduleMutation.error && (
+        <Notice tone="error" {...describeRescheduleError(rescheduleMutation.error)} />
+      )}
       <Button
         label={
           selectedSession

@@ -56,7 +56,9 @@ describe('the list of businesses', () => {
 
     await pressButton(/Linden Spa/);
 
-    expect(await screen.findByRole('button', { name: 'Linden Spa, switch place' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Linden Spa, switch place' }),
+    ).toBeOnTheScreen();
   });
 
   it('opens Settings without a business', async () => {
@@ -95,7 +97,9 @@ describe('search', () => {
 
     await pressButton(/Linden Spa/);
 
-    expect(await screen.findByRole('button', { name: 'Linden Spa, switch place' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Linden Spa, switch place' }),
+    ).toBeOnTheScreen();
   });
 
   it('shows a failure to link', async () => {

@@ -47,7 +47,9 @@ describe('rows', () => {
   });
 
   it('says Included when a pack covers the session', async () => {
-    await renderSchedule({ sessions: [createSessionWithViewer({ coverageName: '10-class pack' })] });
+    await renderSchedule({
+      sessions: [createSessionWithViewer({ coverageName: '10-class pack' })],
+    });
 
     expect(await screen.findByText('Included')).toBeOnTheScreen();
   });

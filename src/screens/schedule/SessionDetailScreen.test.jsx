@@ -63,7 +63,9 @@ describe('content', () => {
   });
 
   it('names the pack that covers the session', async () => {
-    await renderSessionDetail({ session: createSessionWithViewer({ coverageName: '10-class pack' }) });
+    await renderSessionDetail({
+      session: createSessionWithViewer({ coverageName: '10-class pack' }),
+    });
 
     expect(await screen.findByText('10-class pack')).toBeOnTheScreen();
   });

@@ -34,9 +34,7 @@ it('shows the price per credit of a pack', async () => {
 it('lists the requested type first', async () => {
   await renderProducts({ params: { firstType: 'voucher' } });
 
-  expect(screen.getAllByRole('button', { name: /^Buy / })[0]).toHaveAccessibleName(
-    'Buy Gift card',
-  );
+  expect(screen.getAllByRole('button', { name: /^Buy / })[0]).toHaveAccessibleName('Buy Gift card');
 });
 
 it('opens Checkout with the new order', async () => {

@@ -17,7 +17,10 @@ export function VouchersTab({ navigation }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   // A tab stays mounted, so its confirmation would otherwise show on every later visit.
-  useEffect(() => navigation.addListener('blur', addMutation.reset), [navigation, addMutation.reset]);
+  useEffect(
+    () => navigation.addListener('blur', addMutation.reset),
+    [navigation, addMutation.reset],
+  );
 
   async function addVoucher(code) {
     await addMutation.mutateAsync(code);

@@ -8,9 +8,13 @@ const createOtherParticipant = (name, overrides) =>
 
 describe('formatParticipantNames', () => {
   it('names the caller first', () => {
-    expect(formatParticipantNames([createOtherParticipant('Sam Lee'), caller, createOtherParticipant('Jo Park')])).toBe(
-      'You, Sam and Jo',
-    );
+    expect(
+      formatParticipantNames([
+        createOtherParticipant('Sam Lee'),
+        caller,
+        createOtherParticipant('Jo Park'),
+      ]),
+    ).toBe('You, Sam and Jo');
   });
 
   it('counts the remainder of a large party', () => {
@@ -29,7 +33,10 @@ describe('describeParty', () => {
     const paymentDueAt = '2027-01-14T17:00:00+00:00';
     const unpaidCaller = createParticipant({ paymentStatus: 'awaiting', paymentDueAt });
 
-    const { subtitle } = describeParty([createOtherParticipant('Sam'), unpaidCaller], Date.parse(NOW));
+    const { subtitle } = describeParty(
+      [createOtherParticipant('Sam'), unpaidCaller],
+      Date.parse(NOW),
+    );
 
     expect(subtitle).toMatch(/^Pay by today, 17:00/);
   });

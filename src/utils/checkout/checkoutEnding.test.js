@@ -3,6 +3,7 @@ import {
   createHold,
   createOrder,
   createParticipant,
+  createPendingOrder,
   createSessionSummary,
 } from '../../../test/factories';
 
@@ -10,16 +11,16 @@ import { describeCheckoutEnding, hasCheckoutEnded } from './checkoutEnding';
 
 const DEADLINE = '2027-01-14T09:10:00+00:00';
 const DEADLINE_MS = Date.parse(DEADLINE);
-const PENDING_ORDER = createOrder({ status: 'pending' });
-const createHold() = createBooking({ status: 'pending_payment', holdExpiresAt: DEADLINE });
+const PENDING_ORDER = createPendingOrder();
+const HOLD = createHold({ holdExpiresAt: DEADLINE });
 
 describe('hasCheckoutEnded', () => {
   it('is false just before the hold expires', () => {
-    expect(hasCheckoutEnded(PENDING_ORDER, createHold(), DEADLINE_MS - 1)).toBe(false);
+    expect(hasCheckoutEnded(PENDING_ORDER, HOLD, DEADLINE_MS - 1)).toBe(false);
   });
 
   it('is true as the hold expires', () => {
-    expect(hasCheckoutEnded(PENDING_ORDER, createHold(), DEADLINE_MS)).toBe(true);
+    expect(hasCheckoutEnded(PENDING_ORDER, HOLD, DEADLINE_MS)).toBe(true);
   });
 
   it('follows a companion’s own deadline', () => {
@@ -30,7 +31,7 @@ describe('hasCheckoutEnded', () => {
   });
 
   it('is false for a paid order whose booking is still cached as a hold', () => {
-    expect(hasCheckoutEnded(createOrder(), createHold(), DEADLINE_MS)).toBe(false);
+    expect(hasCheckoutEnded(createOrder(), HOLD, DEADLINE_MS)).toBe(false);
   });
 
   it('is true for a product order that failed', () => {
@@ -42,7 +43,7 @@ describe('hasCheckoutEnded', () => {
 
 describe('describeCheckoutEnding', () => {
   it('names the business that cancelled', () => {
-    const booking = { ...createHold(), cancellationReason: 'cancelled_by_business' };
+    const booking = { ...HOLD, cancellationReason: 'cancelled_by_business' };
 
     expect(describeCheckoutEnding(PENDING_ORDER, booking, 'Linden Spa').title).toBe(
       'Cancelled by Linden Spa',
@@ -61,7 +62,7 @@ describe('describeCheckoutEnding', () => {
   it('says that a late payment is refunded', () => {
     const order = createOrder({ status: 'failed', lastPaymentAttempt: { status: 'refunded' } });
 
-    expect(describeCheckoutEnding(order, createHold(), 'Linden Spa').message).toBe(
+    expect(describeCheckoutEnding(order, HOLD, 'Linden Spa').message).toBe(
       'Your payment arrived too late, and is being refunded to your card in full.',
     );
   });

@@ -25,7 +25,7 @@ export function describeWaitlistTerms({ status }, offerHoldMin) {
   return `${firstSentence}\nYou pay nothing until you check out.`;
 }
 
-/** Returns Claim's label, and a `caption` when a party of `partySize` gives up part of the offer. */
+/** Returns Claim's label, and a `caption` when a party of `partySize` claims only part of the offer. */
 export function describeClaim(entry, partySize) {
   if (partySize === entry.partySize || isPrivateHire(entry.session)) {
     return { label: 'Claim' };
