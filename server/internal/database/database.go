@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -40,7 +41,7 @@ func Open(config Config) (*DB, error) {
 	connConfig.ConnectTimeout = cmp.Or(connConfig.ConnectTimeout, defaultConnectTimeout)
 	connConfig.RuntimeParams["search_path"] = quoteIdentifier(config.Schema)
 
-	pool := stdlib.OpenDB(*connConfig)
+	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(registerTextUUIDCodec))
 	pool.SetMaxOpenConns(config.MaxConnections)
 	// With fewer idle than open connections, the pool reconnects constantly under load.
 	pool.SetMaxIdleConns(config.MaxConnections)
@@ -68,6 +69,14 @@ func (db *DB) Ping(ctx context.Context) error {
 // Close closes every connection.
 func (db *DB) Close() error {
 	return db.pool.Close()
+}
+
+// registerTextUUIDCodec sends uuid parameters as text. A uuid.UUID reaches pgx as a string, which its
+// binary codec encodes only after a failed first attempt.
+func registerTextUUIDCodec(_ context.Context, conn *pgx.Conn) error {
+	codec := &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}
+	conn.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: codec})
+	return nil
 }
 
 func quoteIdentifier(name string) string {
