@@ -41,6 +41,24 @@ describe('banners', () => {
     expect(await screen.findByText(BANNER_TITLE)).toBeOnTheScreen();
   });
 
+  it('skips the confirmation that Booking confirmed already shows', async () => {
+    const confirmation = { ...NOTIFICATION, id: 'booked', type: 'confirmation', title: 'Booked' };
+    const { server } = await renderApp({
+      route: { name: 'BookingConfirmed', params: { bookingId: 'booking-1' } },
+      routes: {
+        ...ROUTES,
+        'GET /notifications': { items: [NOTIFICATION, confirmation], hasUnread: true },
+      },
+    });
+    await screen.findByText('You’re in');
+
+    await server.sendLiveEvent({ type: 'notification', notificationId: confirmation.id });
+    await server.sendLiveEvent({ type: 'notification', notificationId: NOTIFICATION.id });
+
+    await screen.findByRole('button', { name: 'Dismiss notification' });
+    expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
+  });
+
   it('opens the notification’s screen when pressed', async () => {
     await renderBanner();
 

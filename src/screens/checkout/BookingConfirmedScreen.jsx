@@ -7,10 +7,12 @@ import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { TicketSkeleton } from '../../components/TicketSkeleton';
 import { useBooking } from '../../hooks/bookings/useBookings';
+import { useConfirmationBannerDismissal } from '../../hooks/notifications/useConfirmationBannerDismissal';
 
 export function BookingConfirmedScreen({ navigation, route }) {
   const { bookingId } = route.params;
   const bookingQuery = useBooking(bookingId);
+  useConfirmationBannerDismissal(bookingId);
 
   return (
     <Screen
