@@ -2,8 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../../theme';
+import { Logo } from '../artwork/Logo';
 import { Gradient } from '../Gradient';
-import { Logo } from '../Logo';
 import { Text } from '../Text';
 
 import { SignInArtwork } from './SignInArtwork';
