@@ -36,7 +36,8 @@ export default defineConfig({
     {
       ...serverOptions,
       name: 'API',
-      command: 'go -C server run ./dev',
+      // CI sets -race in GOFLAGS for the Go tests. Here it would only slow the flows down.
+      command: 'go -C server run -race=false ./dev',
       url: `${API_URL}/healthz`,
       env: { HTTP_ADDR: `127.0.0.1:${API_PORT}`, DATABASE_SCHEMA: `passfold_e2e_${API_PORT}` },
     },
