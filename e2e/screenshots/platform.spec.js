@@ -40,7 +40,9 @@ test('offline with nothing stored', async ({ page, customer }) => {
 test('error boundary', async ({ page, customer }) => {
   // React logs the error that this test provokes.
   await page.removeAllListeners('console');
-  await page.route('**/home', (route) => route.fulfill({ json: {} }));
+  const malformedBooking = { status: 'confirmed', session: { endsAt: '2999-01-01T00:00:00Z' } };
+  const home = { upcomingBookings: [malformedBooking], waitlistEntries: [], chargeRequests: [] };
+  await page.route('**/home', (route) => route.fulfill({ json: home }));
   await signIn(page, customer);
 
   await expect(page.getByRole('button', { name: 'Start again' })).toBeVisible();
