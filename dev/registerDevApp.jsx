@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '../src/App';
+import { ColorSchemeProvider } from '../src/theme';
 
 import { createDevApi } from './api/devApi';
 import { createFakePush } from './fakes/fakePush';
@@ -17,9 +18,11 @@ export function registerDevApp({ apiHostname, deviceServices, hasDevTools }) {
   function DevApp() {
     const app = <App services={services} />;
     return hasDevTools ? (
-      <DevTools devApi={devApi} services={services}>
-        {app}
-      </DevTools>
+      <ColorSchemeProvider>
+        <DevTools devApi={devApi} services={services}>
+          {app}
+        </DevTools>
+      </ColorSchemeProvider>
     ) : (
       app
     );

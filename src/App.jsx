@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { Navigation } from './navigation/Navigation';
 import { AppProviders } from './providers/AppProviders';
+import { ColorSchemeProvider } from './theme';
 
 /**
  * @param {object} props
@@ -12,9 +13,11 @@ export function App({ services }) {
   return (
     <AppProviders services={services}>
       <StatusBar style="auto" />
-      <ErrorBoundary>
-        <Navigation />
-      </ErrorBoundary>
+      <ColorSchemeProvider>
+        <ErrorBoundary>
+          <Navigation />
+        </ErrorBoundary>
+      </ColorSchemeProvider>
     </AppProviders>
   );
 }

@@ -1,4 +1,5 @@
 export { logoColors } from './colors';
+export { ColorSchemeProvider } from './ColorSchemeProvider';
 export { createThemedStyles } from './createThemedStyles';
 export { getTileShape, radius, sizes, spacing } from './layout';
 export { fontAssets, textStyles, verbatimTextStyle } from './typography';

@@ -1,8 +1,7 @@
-import { useColorScheme } from 'react-native';
+import { use } from 'react';
 
-import { darkTheme, lightTheme } from './themes';
+import { ThemeContext } from './ThemeContext';
 
-/** Returns the theme that matches the phone's colour scheme. */
 export function useTheme() {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+import { lightTheme } from './themes';
+
+export const ThemeContext = createContext(lightTheme);
