@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 /** Waits for the enabled control whose accessible name matches `name`, and presses it. */
 async function pressControl(role, name) {
@@ -28,6 +28,18 @@ export function openTab(name) {
 /** Replaces the text of the field whose label matches `label`. */
 export async function enterText(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export function waitForSheetToClose(title) {
+  return waitFor(() =>
+    expect(screen.queryByRole('heading', { name: title })).not.toBeOnTheScreen(),
+  );
+}
+
+/** Dismisses the sheet with the screen reader's escape gesture. */
+export async function dismissSheet(title) {
+  await fireEventAsync(await screen.findByRole('heading', { name: title }), 'accessibilityEscape');
+  await waitForSheetToClose(title);
 }
 
 /** Fills in the open new-card form and submits it. */

@@ -13,7 +13,8 @@ import { Text } from './Text';
 /**
  * A bottom sheet as tall as its content, which scrolls when it does not fit. `onClose` is called
  * when the user dismisses it. `children` mount afresh each time that it opens, in a portal outside
- * the screen: they cannot read the route, and must hold the state of their own text inputs.
+ * the screen, so they cannot read the route. A form's state belongs to the component that renders
+ * the sheet, and each field subscribes to it, as `FormTextField` does.
  */
 export function Sheet({ isOpen, onClose, title, subtitle, trailing, children }) {
   const { barInset } = useBottomInsets();

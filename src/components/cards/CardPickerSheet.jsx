@@ -11,7 +11,7 @@ import { NewCardForm } from './NewCardForm';
 
 /** Lists the cards of a `useCardChoice`, or opens on the new-card form if there are none. */
 export function CardPickerSheet({ cardChoice }) {
-  const { card: selectedCard, savedCards, pickCard, closePicker } = cardChoice;
+  const { card: selectedCard, savedCards, newCardForm, pickCard, closePicker } = cardChoice;
   const cards = selectedCard?.token ? [selectedCard, ...savedCards] : savedCards;
   const hasSavedCards = savedCards.length > 0;
   const [isAddingCard, setIsAddingCard] = useState(!hasSavedCards);
@@ -26,7 +26,7 @@ export function CardPickerSheet({ cardChoice }) {
           hasSavedCards && <TextLink label="Saved cards" onPress={() => setIsAddingCard(false)} />
         }
       >
-        <NewCardForm onSubmit={pickCard} />
+        <NewCardForm form={newCardForm} onSubmit={pickCard} />
       </Sheet>
     );
   }

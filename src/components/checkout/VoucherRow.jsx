@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
+import { useVoucherCodeForm } from '../../hooks/wallet/useVoucherCodeForm';
 import { findPayment } from '../../utils/orders/payments';
 import { ListRow } from '../ListRow';
 
@@ -11,6 +12,7 @@ export function VoucherRow({ checkout, isDisabled }) {
   const { quote, wallet, pricing } = checkout;
   const { formatMoney } = useMoneyFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const codeForm = useVoucherCodeForm();
   const vouchers = wallet.entitlements.filter(
     ({ type, status }) => type === 'voucher' && status === 'active',
   );
@@ -49,6 +51,7 @@ export function VoucherRow({ checkout, isDisabled }) {
       {isSheetOpen && (
         <VoucherSheet
           vouchers={vouchers}
+          codeForm={codeForm}
           onSubmit={applyVoucher}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -11,12 +11,12 @@ import { Sheet } from '../Sheet';
 import { VoucherCodeForm } from '../wallet/VoucherCodeForm';
 
 /**
- * Offers the wallet's `vouchers` and a field for any other code.
+ * Offers the wallet's `vouchers` and the `codeForm` for any other code.
  *
  * @param {object} props
  * @param {(code: string) => Promise<unknown>} props.onSubmit A rejection is shown in the sheet.
  */
-export function VoucherSheet({ vouchers, onSubmit, onClose }) {
+export function VoucherSheet({ vouchers, codeForm, onSubmit, onClose }) {
   const { formatMoney } = useMoneyFormat();
   const [walletVoucherError, setWalletVoucherError] = useState(null);
 
@@ -41,7 +41,7 @@ export function VoucherSheet({ vouchers, onSubmit, onClose }) {
         ))}
       </RowGroup>
       {walletVoucherError && <FieldError message={describeVoucherError(walletVoucherError)} />}
-      <VoucherCodeForm submitLabel="Apply voucher" onSubmit={onSubmit} />
+      <VoucherCodeForm form={codeForm} submitLabel="Apply voucher" onSubmit={onSubmit} />
     </Sheet>
   );
 }

@@ -1,28 +1,26 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeVoucherError, voucherCodeFormSchema } from '../../utils/wallet/vouchers';
+import { describeVoucherError } from '../../utils/wallet/vouchers';
 import { Button } from '../Button';
 import { FormTextField } from '../FormTextField';
 import { OfflineNotice } from '../OfflineNotice';
 
 /**
- * A voucher code field with its submit button.
+ * A voucher code field with its submit button. `form` comes from `useVoucherCodeForm`.
  *
  * @param {object} props
  * @param {(code: string) => Promise<unknown>} props.onSubmit A rejection is shown under the field.
  */
-export function VoucherCodeForm({ submitLabel, onSubmit }) {
+export function VoucherCodeForm({ form, submitLabel, onSubmit }) {
   const isOnline = useIsOnline();
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(voucherCodeFormSchema),
-    defaultValues: { code: '' },
-  });
+  const { control, handleSubmit, reset, setError } = form;
+  const { isSubmitting } = useFormState({ control });
 
   async function submitCode({ code }) {
     try {
       await onSubmit(code);
+      reset();
     } catch (error) {
       setError('code', { message: describeVoucherError(error) });
     }
@@ -44,7 +42,7 @@ export function VoucherCodeForm({ submitLabel, onSubmit }) {
       <OfflineNotice message="Vouchers need a connection." />
       <Button
         label={submitLabel}
-        isLoading={formState.isSubmitting}
+        isLoading={isSubmitting}
         isDisabled={!isOnline}
         onPress={handleSubmit(submitCode)}
       />

@@ -3,10 +3,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createSavedCard } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
 import {
+  dismissSheet,
+  enterText,
   pressButton,
   pressCheckbox,
   selectOption,
   submitNewCard,
+  waitForSheetToClose,
 } from '../../../test/interactions';
 import { renderCheckout } from '../../../test/renderCheckout';
 
@@ -54,6 +57,26 @@ describe('new card', () => {
     await userEvent.type(await screen.findByLabelText('Card number'), '555555');
 
     expect(screen.getByLabelText('Card number')).toHaveDisplayValue(/^5555 +55$/);
+  });
+
+  it('keeps the typed number when the sheet is dismissed', async () => {
+    await renderNewCardForm();
+    await enterText('Card number', '555555');
+
+    await dismissSheet('New card');
+    await pressButton('Add a card');
+
+    expect(await screen.findByLabelText('Card number')).toHaveDisplayValue(/^5555 +55$/);
+  });
+
+  it('clears the form once the card is tokenised', async () => {
+    await renderNewCardForm();
+    await submitNewCard(CARD_NUMBER);
+    await waitForSheetToClose('New card');
+
+    await pressButton(/Change/);
+
+    expect(await screen.findByLabelText('Card number')).toHaveDisplayValue('');
   });
 
   it('does not send a mistyped number', async () => {

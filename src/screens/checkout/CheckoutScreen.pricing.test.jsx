@@ -15,7 +15,7 @@ import {
   createWallet,
 } from '../../../test/factories';
 import { createErrorResponse, NO_RESPONSE } from '../../../test/fakeServer';
-import { enterText, pressButton, pressSwitch } from '../../../test/interactions';
+import { dismissSheet, enterText, pressButton, pressSwitch } from '../../../test/interactions';
 import { renderCheckout } from '../../../test/renderCheckout';
 
 const QUOTE_ROUTE = 'POST /orders/:id/quote';
@@ -143,8 +143,20 @@ describe('voucher', () => {
     expect(await screen.findByText('£4.00 applied')).toBeOnTheScreen();
   });
 
+  it('keeps a typed code when the sheet is dismissed', async () => {
+    await renderCheckout();
+    await pressButton(/Add code/);
+    await enterText('Voucher code', 'GIFT-20');
+
+    await dismissSheet('Use a voucher');
+    await pressButton(/Add code/);
+
+    expect(await screen.findByLabelText('Voucher code')).toHaveDisplayValue('GIFT-20');
+  });
+
   it('is not offered for the purchase of a voucher', async () => {
     await renderCheckout({
+      route: { name: 'Checkout', params: { orderId: 'order-1' } },
       routes: {
         'GET /orders/:id': createPendingOrder({ bookingId: undefined, productId: 'product-1' }),
         'GET /products': { items: [createProduct({ type: 'voucher' })] },

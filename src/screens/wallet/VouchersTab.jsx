@@ -8,6 +8,7 @@ import { EntitlementList } from '../../components/wallet/EntitlementList';
 import { OpenProductsButton } from '../../components/wallet/OpenProductsButton';
 import { VoucherCodeForm } from '../../components/wallet/VoucherCodeForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useVoucherCodeForm } from '../../hooks/wallet/useVoucherCodeForm';
 import { useAddVoucher } from '../../hooks/wallet/useWallet';
 
 /** The Wallet's vouchers, with the sheet that adds one by its code. */
@@ -15,6 +16,7 @@ export function VouchersTab({ navigation }) {
   const isOnline = useIsOnline();
   const addMutation = useAddVoucher();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const codeForm = useVoucherCodeForm();
 
   // A tab stays mounted, so its confirmation would otherwise show on every later visit.
   useEffect(
@@ -70,7 +72,7 @@ export function VouchersTab({ navigation }) {
         title="Add a voucher"
         subtitle="It stays in your wallet until you spend it."
       >
-        <VoucherCodeForm submitLabel="Add to wallet" onSubmit={addVoucher} />
+        <VoucherCodeForm form={codeForm} submitLabel="Add to wallet" onSubmit={addVoucher} />
       </Sheet>
     </>
   );
