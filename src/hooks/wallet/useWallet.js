@@ -15,6 +15,7 @@ export function useLedgerEntries(kind) {
   return useBusinessPagedQuery({
     queryKey: ['wallet', 'ledgerEntries', kind],
     request: (http, cursor) => listLedgerEntries(http, { kind, cursor }),
+    persistence: 'recent',
   });
 }
 

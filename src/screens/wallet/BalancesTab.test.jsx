@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createBusiness,
@@ -12,8 +12,9 @@ import { renderApp } from '../../../test/renderApp';
 const ENTRIES_ROUTE = 'GET /wallet/ledger-entries';
 
 async function renderLedger(result, options) {
-  await renderApp({ tab: 'Wallet', routes: { [ENTRIES_ROUTE]: result }, ...options });
+  const app = await renderApp({ tab: 'Wallet', routes: { [ENTRIES_ROUTE]: result }, ...options });
   await openTab('Credit & points');
+  return app;
 }
 
 it('shows an entry with the balance after it', async () => {
@@ -78,4 +79,18 @@ it('shows the cached balances offline, where the entries never loaded', async ()
   expect(await screen.findByText('£24.00')).toBeOnTheScreen();
   expect(screen.getByText('1,340')).toBeOnTheScreen();
   expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
+});
+
+it('shows viewed entries after an offline restart', async () => {
+  const { phone, restartApp } = await renderLedger({
+    items: [createLedgerEntry({ reason: 'Towel hire' })],
+  });
+  await waitFor(async () => expect(await phone.getStoredText()).toContain('Towel hire'));
+  await phone.setIsConnected(false);
+
+  await restartApp();
+  await openTab('Wallet');
+  await openTab('Credit & points');
+
+  expect(await screen.findByText('Towel hire')).toBeOnTheScreen();
 });
