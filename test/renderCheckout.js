@@ -24,7 +24,7 @@ export function renderCheckout({
   let order = createPendingOrder();
 
   return renderApp({
-    route: { name: 'Checkout', params: { orderId: 'order-1' } },
+    route: { name: 'Checkout', params: { orderId: 'order-1', bookingId: 'booking-1' } },
     routes: {
       'GET /bookings/:id': () => (order.status === 'paid' ? createBooking() : createHold()),
       'GET /cards': { items: [createSavedCard()] },

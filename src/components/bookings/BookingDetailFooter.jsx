@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { getCheckoutParams } from '../../utils/checkout/checkoutParams';
 import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { findUnpaidCaller, isBookingUpcoming } from '../../utils/bookings/bookingRules';
@@ -24,7 +25,7 @@ export function BookingDetailFooter({ booking, now }) {
         <Button
           label="Finish checkout"
           isDisabled={!isOnline}
-          onPress={() => navigation.navigate('Checkout', { orderId: booking.orderId })}
+          onPress={() => navigation.navigate('Checkout', getCheckoutParams(booking))}
         />
       </ScreenFooter>
     );

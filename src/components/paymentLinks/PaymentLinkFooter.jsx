@@ -1,6 +1,7 @@
 import { useOpenBusiness } from '../../hooks/businesses/useOpenBusiness';
 import { useAcceptPaymentLink } from '../../hooks/paymentLinks/usePaymentLinks';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { getCheckoutParams } from '../../utils/checkout/checkoutParams';
 import { Button } from '../Button';
 import { ErrorNotice } from '../ErrorNotice';
 import { ScreenFooter } from '../ScreenFooter';
@@ -10,8 +11,8 @@ export function PaymentLinkFooter({ token, business }) {
   const openBusiness = useOpenBusiness();
   const acceptMutation = useAcceptPaymentLink();
 
-  function openCheckout({ orderId }) {
-    openBusiness(business, { name: 'Checkout', params: { orderId } });
+  function openCheckout(booking) {
+    openBusiness(business, { name: 'Checkout', params: getCheckoutParams(booking) });
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { getCheckoutParams } from '../../utils/checkout/checkoutParams';
 import { useBooking } from '../../hooks/bookings/useBookings';
 import { EmptyView } from '../EmptyView';
 import { QueryFallback } from '../QueryFallback';
@@ -25,7 +26,7 @@ export function ClaimedWaitlistEntry({ entry, now }) {
         title="You’re nearly there"
         message="Finish checking out before your hold runs out."
         actionLabel="Continue to checkout"
-        onAction={() => navigation.replace('Checkout', { orderId: booking.orderId })}
+        onAction={() => navigation.replace('Checkout', getCheckoutParams(booking))}
       />
     );
   }

@@ -10,11 +10,15 @@ import { useWallet } from '../wallet/useWallet';
 import { usePaymentProgress } from './usePaymentProgress';
 import { useQuote } from './useQuote';
 
-/** Loads all that Checkout shows for an order, and pays it exactly as quoted. */
-export function useCheckout(orderId) {
+/**
+ * Loads all that Checkout shows for an order, in parallel, and pays it exactly as quoted.
+ *
+ * @param {{orderId: string, bookingId?: string}} params A product's order has no booking.
+ */
+export function useCheckout({ orderId, bookingId }) {
   const orderQuery = useOrder(orderId);
   const order = orderQuery.data;
-  const bookingQuery = useBooking(order?.bookingId);
+  const bookingQuery = useBooking(bookingId);
   const walletQuery = useWallet();
   const mutation = useBusinessMutation({
     request: (http, payRequest) => payOrder(http, orderId, payRequest),
@@ -22,7 +26,10 @@ export function useCheckout(orderId) {
   });
 
   const progress = usePaymentProgress({ order, mutation, lastReadAt: orderQuery.dataUpdatedAt });
-  const pricing = useQuote(order, { onChange: progress.dismissFailure });
+  const pricing = useQuote(orderId, {
+    isEnabled: !order || order.status === 'pending',
+    onChange: progress.dismissFailure,
+  });
   const cardChoice = useCardChoice({ onChange: progress.dismissFailure });
   const quote = pricing.query.data;
   const cardPayment = quote && findPayment(quote, 'card');
@@ -45,7 +52,7 @@ export function useCheckout(orderId) {
 
   const queries = [
     orderQuery,
-    ...(order?.bookingId ? [bookingQuery] : []),
+    ...(bookingId ? [bookingQuery] : []),
     pricing.query,
     walletQuery,
     ...cardChoice.queries,

@@ -8,23 +8,24 @@ import { useBusinessMutation } from '../useApiMutation';
 import { useBusinessQuery } from '../useApiQuery';
 
 /**
- * Holds the user's voucher, credit and pass `options`, and prices a pending `order` with them.
+ * Holds the user's voucher, credit and pass `options`, and prices a pending order with them.
  *
- * @param {object} [order]
- * @param {{onChange: () => void}} callbacks `onChange` is called when the user changes an option.
+ * @param {string} orderId
+ * @param {object} settings
+ * @param {boolean} settings.isEnabled
+ * @param {() => void} settings.onChange Called when the user changes an option.
  */
-export function useQuote(order, { onChange }) {
+export function useQuote(orderId, { isEnabled, onChange }) {
   const businessId = useActiveBusinessId();
   const preferPass = usePassPreferenceStore((preferences) => preferences[businessId] ?? false);
   const [voucherCode, setVoucherCode] = useState(undefined);
   const [applyCredit, setApplyCredit] = useState(false);
   const options = { voucherCode, applyCredit, preferPass };
-  const orderId = order?.id;
 
   const query = useBusinessQuery({
     queryKey: ['quotes', orderId, options],
     request: (http) => quoteOrder(http, orderId, options),
-    enabled: order?.status === 'pending',
+    enabled: isEnabled,
     // A background refetch could change the amount just as the user presses Pay. An outdated
     // quote is refused with `price_changed` instead, which Checkout explains.
     staleTime: 'static',

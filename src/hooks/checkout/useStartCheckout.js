@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { createBooking, getBooking } from '../../api/bookings';
+import { getCheckoutParams } from '../../utils/checkout/checkoutParams';
 import { getSessionState } from '../../utils/schedule/sessionState';
 import { getBookingQueryKey } from '../bookings/useBookings';
 import { useBusinessMutation } from '../useApiMutation';
@@ -38,6 +39,8 @@ export function useStartCheckout() {
   return useBusinessMutation({
     request: findOrCreateHold,
     getResultQueryKey: getBookingQueryKey,
-    onSuccess: useFocusedCallback(({ orderId }) => navigation.navigate('Checkout', { orderId })),
+    onSuccess: useFocusedCallback((hold) =>
+      navigation.navigate('Checkout', getCheckoutParams(hold)),
+    ),
   });
 }

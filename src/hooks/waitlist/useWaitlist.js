@@ -6,6 +6,7 @@ import {
   joinWaitlist,
   leaveWaitlist,
 } from '../../api/waitlist';
+import { getCheckoutParams } from '../../utils/checkout/checkoutParams';
 import { getBookingQueryKey } from '../bookings/useBookings';
 import { useCachedHomeState } from '../home/useHome';
 import { useBusinessMutation } from '../useApiMutation';
@@ -56,6 +57,8 @@ export function useClaimWaitlistOffer(entryId) {
   return useBusinessMutation({
     request: (http, { companions }) => claimWaitlistOffer(http, entryId, companions),
     getResultQueryKey: getBookingQueryKey,
-    onSuccess: useFocusedCallback(({ orderId }) => navigation.replace('Checkout', { orderId })),
+    onSuccess: useFocusedCallback((hold) =>
+      navigation.replace('Checkout', getCheckoutParams(hold)),
+    ),
   });
 }

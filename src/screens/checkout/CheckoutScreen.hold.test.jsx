@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createBooking, createHold, createQuote, createSession } from '../../../test/factories';
-import { createErrorResponse } from '../../../test/fakeServer';
+import { createErrorResponse, NO_RESPONSE } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
 import { renderCheckout } from '../../../test/renderCheckout';
 
@@ -11,6 +11,12 @@ it('counts down the hold', async () => {
   await renderCheckout();
 
   expect(await screen.findByText(/^(10:00|9:\d\d) left$/)).toBeOnTheScreen();
+});
+
+it('requests the quote without waiting for the order', async () => {
+  const { server } = await renderCheckout({ routes: { 'GET /orders/:id': NO_RESPONSE } });
+
+  await waitFor(() => expect(server.getRequests('POST /orders/:id/quote')).toHaveLength(1));
 });
 
 it('retries a quote that failed to load', async () => {
@@ -28,6 +34,15 @@ it('retries a quote that failed to load', async () => {
 it('releases the hold when the user leaves', async () => {
   const { server } = await renderCheckout();
   await screen.findByRole('button', { name: 'Pay £15.00' });
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(server.getRequests(RELEASE_ROUTE)).toHaveLength(1));
+});
+
+it('releases the hold when the user leaves before the order has loaded', async () => {
+  const { server } = await renderCheckout({ routes: { 'GET /orders/:id': NO_RESPONSE } });
+  await screen.findByText(/\d left$/);
 
   await pressButton('Back');
 

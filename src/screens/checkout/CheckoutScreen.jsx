@@ -13,7 +13,7 @@ import { getPaymentDeadline, hasCheckoutEnded } from '../../utils/checkout/check
 
 /** Pays a booker's order, a companion's own order or a product's order. */
 export function CheckoutScreen({ route }) {
-  const checkout = useCheckout(route.params.orderId);
+  const checkout = useCheckout(route.params);
   const { order, booking, unloadedQuery, progress } = checkout;
   const now = useServerTime(1_000);
   const scrollViewRef = useScrollToTopRef(progress.hasNotice);

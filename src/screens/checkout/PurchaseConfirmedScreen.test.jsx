@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createOrder, createPack, createVoucher } from '../../../test/factories';
+import { createErrorResponse } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
@@ -9,6 +10,7 @@ function renderPaidProductCheckout(entitlement) {
     route: { name: 'Checkout', params: { orderId: 'order-1' } },
     routes: {
       'GET /orders/:id': createOrder({ kind: 'product', bookingId: undefined, entitlement }),
+      'POST /orders/:id/quote': createErrorResponse(409, 'invalid_state'),
     },
   });
 }
