@@ -12,11 +12,14 @@ CREATE TABLE notifications (
   charge_request_id uuid,
   order_id          uuid,
   entitlement_id    uuid,
+  mentioned_user_id uuid,
+  mentioned_name    text        NOT NULL DEFAULT '',
   is_read           boolean     NOT NULL,
   created_at        timestamptz NOT NULL
 );
 CREATE INDEX notifications_by_user ON notifications (user_id, created_at, id);
 CREATE INDEX notifications_unread ON notifications (user_id) WHERE NOT is_read;
+CREATE INDEX notifications_by_mentioned_user ON notifications (mentioned_user_id) WHERE mentioned_user_id IS NOT NULL;
 
 -- A user without a row has the default preferences.
 CREATE TABLE notification_prefs (

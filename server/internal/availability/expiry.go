@@ -85,26 +85,29 @@ func (s *LockedSession) expirePayments(tx *gorm.DB, record *booking.Booking, now
 func (s *LockedSession) notifyUnpaidCompanion(
 	tx *gorm.DB, record *booking.Booking, companion *booking.Participant, now time.Time,
 ) error {
+	booker, description := record.GetBooker(), s.Describe(s.Business)
 	bookerOutcome := "Their place has been released, and the rest of your booking stands."
-	companionOutcome := "Your place has been released."
+	companionNotice := booking.Notice{
+		Type:  notification.TypeChange,
+		Title: "Your payment link ran out",
+		Body:  fmt.Sprintf("The time to pay for %s has passed. Your place has been released.", description),
+	}
 	if s.IsPrivateHire() {
 		bookerOutcome = "They are still in your party, and you have covered their share."
-		companionOutcome = record.GetBooker().GetDisplayName() + " has covered your share, so you are still in."
+		companionNotice.Body = fmt.Sprintf("%s has covered your share of %s, so you are still in.", booker.GetDisplayName(), description)
+		companionNotice.Mention = booker.ToMention()
 	}
 
-	err := booking.Notify(tx, record, record.GetBooker(), booking.Notice{
-		Type:  notification.TypeChange,
-		Title: companion.GetDisplayName() + " didn’t pay in time",
-		Body:  fmt.Sprintf("Their payment link for %s ran out. %s", s.Describe(s.Business), bookerOutcome),
+	err := booking.Notify(tx, record, booker, booking.Notice{
+		Type:    notification.TypeChange,
+		Title:   companion.GetDisplayName() + " didn’t pay in time",
+		Body:    fmt.Sprintf("Their payment link for %s ran out. %s", description, bookerOutcome),
+		Mention: companion.ToMention(),
 	}, now)
 	if err != nil {
 		return err
 	}
-	return booking.Notify(tx, record, companion, booking.Notice{
-		Type:  notification.TypeChange,
-		Title: "Your payment link ran out",
-		Body:  fmt.Sprintf("The time to pay for %s has passed. %s", s.Describe(s.Business), companionOutcome),
-	}, now)
+	return booking.Notify(tx, record, companion, companionNotice, now)
 }
 
 func (s *LockedSession) expireEntry(tx *gorm.DB, entry *waitlist.Entry, now time.Time) error {

@@ -13,9 +13,10 @@ import (
 
 // Notice is the content of a notification about a booking.
 type Notice struct {
-	Type  notification.Type
-	Title string
-	Body  string
+	Type    notification.Type
+	Title   string
+	Body    string
+	Mention notification.Mention
 }
 
 // ListNoticeRecipients returns the active participants. Nobody is told about a hold.
@@ -69,5 +70,6 @@ func (n Notice) ToMessage(booking *Booking, userID uuid.UUID) notification.Messa
 		Type:       n.Type,
 		Title:      n.Title,
 		Body:       n.Body,
+		Mention:    n.Mention,
 	}
 }

@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 
+	"passfold/server/internal/notification"
+
 	"passfold/server/internal/apperror"
 )
 
@@ -88,7 +90,12 @@ func (p *Participant) IsPayer() bool {
 
 // GetDisplayName returns the name that starts a sentence about the participant.
 func (p *Participant) GetDisplayName() string {
-	return cmp.Or(p.Name, "A friend")
+	return cmp.Or(p.Name, notification.AnonymousName)
+}
+
+// ToMention marks a notice that starts with the participant's display name.
+func (p *Participant) ToMention() notification.Mention {
+	return notification.Mention{UserID: p.UserID, Name: p.GetDisplayName()}
 }
 
 // GetBooker returns the participant who made the booking.

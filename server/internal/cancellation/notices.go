@@ -19,17 +19,17 @@ func notifyCancellation(
 	refundsByOrderID map[uuid.UUID]order.Refunds, now time.Time,
 ) error {
 	for _, recipient := range record.ListNoticeRecipients() {
-		actor := record.GetBooker().GetDisplayName()
-		if reason == booking.CancelledByBusiness {
+		notice := booking.Notice{Type: notification.TypeChange, Title: "Booking cancelled: " + record.Session.Title}
+		var actor string
+		switch {
+		case reason == booking.CancelledByBusiness:
 			actor = "Sorry, " + owner.Name
-		} else if recipient.IsBooker() {
+		case recipient.IsBooker():
 			actor = "You"
+		default:
+			actor, notice.Mention = record.GetBooker().GetDisplayName(), record.GetBooker().ToMention()
 		}
-		notice := booking.Notice{
-			Type:  notification.TypeChange,
-			Title: "Booking cancelled: " + record.Session.Title,
-			Body:  fmt.Sprintf("%s cancelled your booking for %s.", actor, record.Session.Describe(owner)),
-		}
+		notice.Body = fmt.Sprintf("%s cancelled your booking for %s.", actor, record.Session.Describe(owner))
 		if recipient.IsPayer() {
 			notice.Body += describeRefunds(owner, refundsByOrderID[*recipient.OrderID])
 		}
@@ -70,9 +70,10 @@ func notifyDeparture(
 		return nil
 	}
 	bookerNotice := booking.Notice{
-		Type:  notification.TypeChange,
-		Title: companion.GetDisplayName() + " can’t make it",
-		Body:  fmt.Sprintf("They have left %s. The rest of your booking stands.", record.Session.Describe(owner)),
+		Type:    notification.TypeChange,
+		Title:   companion.GetDisplayName() + " can’t make it",
+		Body:    fmt.Sprintf("They have left %s. The rest of your booking stands.", record.Session.Describe(owner)),
+		Mention: companion.ToMention(),
 	}
 	companionNotice := booking.Notice{
 		Type:  notification.TypeChange,

@@ -35,14 +35,14 @@ func loadBookingPurchase(
 		if payable.AdvanceOrderID == nil {
 			return nil
 		}
-		return refundAdvance(tx, scope.Business, *payable.AdvanceOrderID, payable.Basket.Items[0].ParticipantID, now)
+		return refundAdvance(tx, scope.Business, *payable.AdvanceOrderID, payable.GetPayer(), now)
 	}
 	return found, nil
 }
 
 // refundAdvance gives the booker of a private hire back the share that a companion has now paid.
-func refundAdvance(tx *gorm.DB, seller business.Business, advanceOrderID, participantID uuid.UUID, now time.Time) error {
-	refunds, err := order.RefundLine(tx, advanceOrderID, participantID, now)
+func refundAdvance(tx *gorm.DB, seller business.Business, advanceOrderID uuid.UUID, companion *booking.Participant, now time.Time) error {
+	refunds, err := order.RefundLine(tx, advanceOrderID, companion.ID, now)
 	if err != nil || len(refunds) == 0 {
 		return err
 	}
@@ -50,16 +50,13 @@ func refundAdvance(tx *gorm.DB, seller business.Business, advanceOrderID, partic
 	if err != nil {
 		return err
 	}
-	names, err := booking.FindParticipantNames(tx, []uuid.UUID{participantID})
-	if err != nil {
-		return err
-	}
 	return notification.Send(tx, notification.Message{
 		UserID:     advance.UserID,
 		BusinessID: seller.ID,
 		Type:       notification.TypeConfirmation,
-		Title:      names[participantID] + " paid their share",
+		Title:      companion.GetDisplayName() + " paid their share",
 		Body:       fmt.Sprintf("You had covered it for %s, so we’re returning %s.", advance.Title, refunds.Describe(seller.Currency)),
+		Mention:    companion.ToMention(),
 		BookingID:  advance.BookingID,
 	}, now)
 }

@@ -25,17 +25,6 @@ func MarkAllRead(db *gorm.DB, userID uuid.UUID) error {
 	return selectInbox(db, userID).Where("NOT is_read").Update("is_read", true).Error
 }
 
-// EraseUser deletes the user's notifications, preferences and push tokens, which also cancels
-// their undelivered push messages and emails.
-func EraseUser(tx *gorm.DB, userID uuid.UUID) error {
-	for _, model := range []any{&Notification{}, &Prefs{}, &Device{}} {
-		if err := tx.Where("user_id = ?", userID).Delete(model).Error; err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
 // selectInbox leaves out the businesses that the user has removed, whose records the app cannot open.
 func selectInbox(db *gorm.DB, userID uuid.UUID) *gorm.DB {
 	return db.Model(&Notification{}).

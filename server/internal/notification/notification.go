@@ -28,12 +28,23 @@ type Message struct {
 	Type       Type
 	Title      string
 	Body       string
+	Mention    Mention `gorm:"embedded;embeddedPrefix:mentioned_"`
 
 	BookingID       *uuid.UUID
 	WaitlistEntryID *uuid.UUID
 	ChargeRequestID *uuid.UUID
 	OrderID         *uuid.UUID
 	EntitlementID   *uuid.UUID
+}
+
+// AnonymousName starts a sentence about a user who has no name or has been deleted.
+const AnonymousName = "A friend"
+
+// Mention identifies another user whose Name starts a message's Title or Body, so that deleting
+// their account can erase it.
+type Mention struct {
+	UserID *uuid.UUID
+	Name   string
 }
 
 // Notification is a Message in the user's inbox.

@@ -35,9 +35,10 @@ func notifyPayment(
 		return nil
 	default:
 		return booking.Notify(tx, record, record.GetBooker(), booking.Notice{
-			Type:  notification.TypeConfirmation,
-			Title: payer.GetDisplayName() + " has paid",
-			Body:  fmt.Sprintf("They are joining you for %s.", record.Session.Describe(owner)),
+			Type:    notification.TypeConfirmation,
+			Title:   payer.GetDisplayName() + " has paid",
+			Body:    fmt.Sprintf("They are joining you for %s.", record.Session.Describe(owner)),
+			Mention: payer.ToMention(),
 		}, now)
 	}
 }
@@ -59,9 +60,10 @@ func notifyPaidCompanion(
 	tx *gorm.DB, owner business.Business, record *booking.Booking, companion *booking.Participant, now time.Time,
 ) error {
 	return booking.Notify(tx, record, companion, booking.Notice{
-		Type:  notification.TypeConfirmation,
-		Title: record.GetBooker().GetDisplayName() + " booked you in",
-		Body:  fmt.Sprintf("%s, %s. Your place is paid for.", record.Session.Describe(owner), record.Session.ResourceName),
+		Type:    notification.TypeConfirmation,
+		Title:   record.GetBooker().GetDisplayName() + " booked you in",
+		Body:    fmt.Sprintf("%s, %s. Your place is paid for.", record.Session.Describe(owner), record.Session.ResourceName),
+		Mention: record.GetBooker().ToMention(),
 	}, now)
 }
 
@@ -74,6 +76,7 @@ func sendPaymentLink(
 		Title: record.GetBooker().GetDisplayName() + " saved you a place",
 		Body: fmt.Sprintf("%s. Your share is %s, to pay by %s.", record.Session.Describe(owner),
 			owner.FormatMoney(record.GetItem(companion).Price), owner.FormatTime(*record.PaymentDueAt)),
+		Mention: record.GetBooker().ToMention(),
 	}
 	if err := notification.SendWithoutEmail(tx, notice.ToMessage(record, *companion.UserID), now); err != nil {
 		return err

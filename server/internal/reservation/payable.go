@@ -25,6 +25,11 @@ type Payable struct {
 	session *availability.LockedSession
 }
 
+// GetPayer returns the participant who pays.
+func (p Payable) GetPayer() *booking.Participant {
+	return p.payer
+}
+
 // GetPayable returns what the scope's booking order pays for, or the error of RequirePayable.
 func GetPayable(db *gorm.DB, scope business.Scope, bookingOrder order.Order, now time.Time) (Payable, error) {
 	record, err := booking.Get(db, scope.Business, *bookingOrder.BookingID)

@@ -35,7 +35,8 @@ func TestDeletionLeavesNoPersonalDataInAnyTable(t *testing.T) {
 	customer := studio.CreateNamedCustomer("Zadie Quill", "zadie@example.com")
 	customer.Patch("/account", JSON{"phone": "07700 900123"}).RequireStatus(http.StatusOK)
 	pushToken := customer.RegisterDevice()
-	customer.BookSession(studio.CreateSession().ID)
+	customer.BookSession(studio.CreateSession().ID, friend.ToGuest())
+	customer.BookSession(studio.CreateSession().ID, friend.ToSelfPayingCompanion())
 	friend.BookSession(studio.CreateSession().ID, customer.ToSelfPayingCompanion())
 	customer.SignWaiver(studio.CreateWaiver(), JSON{"answers": JSON{"injuries": "Left knee"}})
 	require.NotEmpty(t, listTablesContaining(t, studio.Server, "Left knee"))
@@ -46,6 +47,21 @@ func TestDeletionLeavesNoPersonalDataInAnyTable(t *testing.T) {
 	for _, personalText := range []string{"Zadie Quill", "zadie@example.com", "07700 900123", "Left knee", pushToken} {
 		assert.Empty(t, listTablesContaining(t, studio.Server, personalText), personalText)
 	}
+}
+
+func TestDeletionAnonymizesNotificationsOfOtherUsers(t *testing.T) {
+	t.Parallel()
+	studio := apitest.NewServer(t).CreateBusiness()
+	guest := studio.CreateCustomer()
+	booker := studio.CreateNamedCustomer("Zoë Quill", "zoe@example.com")
+	booker.BookSession(studio.CreateSession().ID, guest.ToGuest())
+
+	booker.DeleteAccount()
+
+	inbox := apitest.Get[api.NotificationList](guest, "/notifications").Items
+	require.Len(t, inbox, 2)
+	assert.Contains(t, inbox[0].Body, "A friend cancelled your booking for ")
+	assert.Equal(t, "A friend booked you in", inbox[1].Title)
 }
 
 func TestDeletionRemovesSignatureImages(t *testing.T) {
