@@ -7,14 +7,20 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 
 	"passfold/server/internal/app"
 	"passfold/server/internal/config"
 	"passfold/server/internal/httpapi"
 )
 
+// heapBallastBytes sets a minimum heap size, for which Go has no setting. The API's live heap is a few
+// megabytes, so under load the garbage collector would otherwise run almost continuously.
+const heapBallastBytes = 24 << 20
+
 func runServe(ctx context.Context, args []string) error {
 	parseFlags(flag.NewFlagSet("serve", flag.ExitOnError), args)
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	return runWithApp(func(application *app.App, settings config.Config) error {
 		router, err := application.API.NewRouter(httpapi.Options{
 			GetBaseURL:              func(*http.Request) string { return settings.PublicURL },
