@@ -27,6 +27,17 @@ test('acceptance check 11: offline, Book is disabled and the QR code is shown', 
   await expect(page.getByRole('status').filter({ hasText: 'Last updated' })).toBeVisible();
 });
 
+test('a small phone shows the whole QR code below the offline notice', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await goOffline(page);
+  await openTab(page, 'Home');
+
+  await page.getByRole('button', { name: 'Show code' }).click();
+
+  await expect(page.getByText('Your code still works.')).toBeVisible();
+  await expect(getQrCode(page)).toBeInViewport({ ratio: 1 });
+});
+
 test('after a cold start without the server, the code is one tap away', async ({ page }) => {
   await page.waitForFunction(() => Object.values(localStorage).join().includes('checkinCode'));
   await makeServerUnreachable(page);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { spacing } from '../theme';
 
 import { TileCluster } from './artwork/TileCluster';
@@ -22,9 +23,11 @@ export function EmptyView({
   onAction,
   isActionLoading,
 }) {
+  const isShortWindow = useIsShortWindow();
+
   return (
-    <View style={styles.view}>
-      {icon ? <IconTile icon={icon} tone={tone} size={88} /> : <TileCluster />}
+    <View style={[styles.view, isShortWindow && styles.compactView]}>
+      {icon ? <IconTile icon={icon} tone={tone} size={isShortWindow ? 64 : 88} /> : <TileCluster />}
       <View style={styles.texts}>
         <Text role="heading" aria-level={2} variant="title" align="center">
           {title}
@@ -53,6 +56,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.xxl,
   },
+  compactView: { gap: spacing.m, paddingVertical: spacing.xs },
   texts: { width: '100%', maxWidth: 310, gap: spacing.xs },
   action: { minWidth: 180, paddingHorizontal: spacing.xl },
 });

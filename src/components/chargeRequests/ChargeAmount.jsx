@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { spacing } from '../../theme';
 import { describeChargeStatus } from '../../utils/chargeRequests/chargeRequests';
@@ -8,17 +9,15 @@ import { BusinessLogo } from '../BusinessLogo';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 
-const TALL_WINDOW_HEIGHT = 700;
-
 /** Who asks for how much, with the `status` once the request is no longer pending. */
 export function ChargeAmount({ amount, status }) {
   const business = useActiveBusiness();
   const { formatMoney } = useMoneyFormat();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const isPending = status === 'pending';
 
   return (
-    <View style={[styles.summary, height >= TALL_WINDOW_HEIGHT && styles.padded]}>
+    <View style={[styles.summary, !isShortWindow && styles.padded]}>
       <BusinessLogo business={business} size={64} />
       <View accessible>
         <Text

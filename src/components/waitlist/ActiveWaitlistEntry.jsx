@@ -1,6 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
 import { usePartyDraft } from '../../hooks/party/usePartyDraft';
 import { useSession } from '../../hooks/schedule/useSessions';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { spacing } from '../../theme';
 import { getSessionDate } from '../../utils/schedule/scheduleDates';
 import { isPrivateHire } from '../../utils/schedule/sessionState';
 import { describeWaitlistTerms } from '../../utils/waitlist/waitlistText';
@@ -21,6 +25,7 @@ export function ActiveWaitlistEntry({ query, now }) {
   const entry = query.data;
   const isOffered = entry.status === 'offered';
   const { offerHoldMin } = useActiveBusiness();
+  const isShortWindow = useIsShortWindow();
   const session = useSession(entry.sessionId, getSessionDate(entry.session)).data;
   const [companions, setCompanions] = usePartyDraft(entry.sessionId, entry.partySize);
   // Beside a party's size, the price of one line would read as the total.
@@ -33,7 +38,9 @@ export function ActiveWaitlistEntry({ query, now }) {
       onRefresh={query.refetch}
     >
       <StaleDataNotice query={query} />
-      <WaitlistStatus entry={entry} now={now} />
+      <View style={[styles.status, !isShortWindow && styles.paddedStatus]}>
+        <WaitlistStatus entry={entry} now={now} />
+      </View>
       <WaitlistSessionCard
         entry={entry}
         now={now}
@@ -54,3 +61,8 @@ export function ActiveWaitlistEntry({ query, now }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { gap: spacing.s },
+  paddedStatus: { paddingTop: spacing.l },
+});

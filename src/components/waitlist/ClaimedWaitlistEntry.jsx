@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getCheckoutParams } from '../../utils/checkout/checkoutParams';
 import { useBooking } from '../../hooks/bookings/useBookings';
+import { getCheckoutParams } from '../../utils/checkout/checkoutParams';
 import { EmptyView } from '../EmptyView';
 import { QueryFallback } from '../QueryFallback';
 

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing, useTheme } from '../../theme';
 import { Text } from '../Text';
 
@@ -8,7 +9,6 @@ const STROKE_WIDTH = 14;
 const REGULAR_SIZE = 220;
 // A short screen gets a smaller ring, so that the session below it stays in view.
 const COMPACT_SIZE = 180;
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 const MAX_AMOUNT_LENGTH = 5;
 
 const VARIANTS = {
@@ -20,7 +20,7 @@ const VARIANTS = {
 export function ProgressRing({ fraction, value, caption, variant, ...viewProps }) {
   const { colors } = useTheme();
   const { track, arc } = VARIANTS[variant];
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const size = isCompact ? COMPACT_SIZE : REGULAR_SIZE;
   const circleProps = {
     cx: size / 2,

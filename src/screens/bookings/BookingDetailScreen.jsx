@@ -13,7 +13,12 @@ import { TicketSkeleton } from '../../components/TicketSkeleton';
 import { TitleBar } from '../../components/TitleBar';
 import { useBooking } from '../../hooks/bookings/useBookings';
 import { useServerTime } from '../../hooks/useServerTime';
-import { canCancelBooking, hasReceipt, isBookingUpcoming } from '../../utils/bookings/bookingRules';
+import {
+  canCancelBooking,
+  hasReceipt,
+  hasUsableCode,
+  isBookingUpcoming,
+} from '../../utils/bookings/bookingRules';
 
 /** A booking's ticket and everything that the user can do with it. */
 export function BookingDetailScreen({ route }) {
@@ -23,7 +28,7 @@ export function BookingDetailScreen({ route }) {
   const scrollViewRef = useRef(null);
   const booking = bookingQuery.data;
   const isUpcoming = booking && isBookingUpcoming(booking, now);
-  const hasUsableCode = booking?.status === 'confirmed' && Boolean(booking.checkinCode);
+  const isCodeUsable = booking && hasUsableCode(booking);
 
   // Cancelling and moving start below the ticket, which shows their result.
   useEffect(() => {
@@ -45,11 +50,11 @@ export function BookingDetailScreen({ route }) {
       <QueryView
         query={bookingQuery}
         skeleton={<TicketSkeleton />}
-        offlineMessage={hasUsableCode ? 'Your code still works.' : undefined}
+        offlineMessage={isCodeUsable ? 'Your code still works.' : undefined}
       >
         {() => (
           <>
-            {wasRescheduled && hasUsableCode && (
+            {wasRescheduled && isCodeUsable && (
               <Notice tone="success" title="Booking moved" message="Your code stays the same." />
             )}
             <BookingTicket booking={booking} now={now} />

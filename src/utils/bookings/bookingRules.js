@@ -38,6 +38,10 @@ export function isBookingUpcoming({ status, session }, now) {
   return (status === 'confirmed' || status === 'checked_in') && isBefore(now, session.endsAt);
 }
 
+export function hasUsableCode({ status, checkinCode }) {
+  return status === 'confirmed' && Boolean(checkinCode);
+}
+
 /** Whether the caller has paid an order of their own for the booking. */
 export function hasReceipt({ orderId, participants }) {
   const caller = participants.find(({ isCaller }) => isCaller);
