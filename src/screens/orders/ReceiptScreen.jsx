@@ -1,10 +1,10 @@
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
+import { ReceiptSkeleton } from '../../components/orders/ReceiptSkeleton';
 import { ReceiptTicket } from '../../components/orders/ReceiptTicket';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { TicketSkeleton } from '../../components/TicketSkeleton';
 import { TitleBar } from '../../components/TitleBar';
 import { useBooking } from '../../hooks/bookings/useBookings';
 import { useOrder } from '../../hooks/orders/useOrders';
@@ -36,7 +36,7 @@ export function ReceiptScreen({ navigation, route }) {
     >
       <QueryView
         query={orderQuery}
-        skeleton={<TicketSkeleton />}
+        skeleton={<ReceiptSkeleton />}
         isEmpty={() => !receipt}
         empty={
           <EmptyView
