@@ -26,6 +26,11 @@ export function getFirstName(name) {
   return splitWords(name)[0] ?? '';
 }
 
+/** Keeps a short phrase, such as a date, on one line. */
+export function toNonBreaking(text) {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** "Studio 1 · Noor", leaving out the parts that are empty. */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, toNonBreaking } from '../../utils/text';
 import { formatValidity } from '../../utils/wallet/entitlements';
 import { describeVoucherError } from '../../utils/wallet/vouchers';
 import { FieldError } from '../FieldError';
@@ -34,7 +34,10 @@ export function VoucherSheet({ vouchers, codeForm, onSubmit, onClose }) {
             icon="gift-outline"
             tone="accent"
             title={voucher.name}
-            subtitle={joinDetails(formatMoney(voucher.valueLeft), formatValidity(voucher))}
+            subtitle={joinDetails(
+              formatMoney(voucher.valueLeft),
+              toNonBreaking(formatValidity(voucher)),
+            )}
             actionLabel="Use"
             onPress={() => onSubmit(voucher.code).catch(setWalletVoucherError)}
           />

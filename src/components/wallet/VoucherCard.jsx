@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { spacing } from '../../theme';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, toNonBreaking } from '../../utils/text';
 import {
   canGiftVoucher,
   formatCoveredCategories,
@@ -25,7 +25,10 @@ export function VoucherCard({ entitlement, onPress }) {
           icon="gift-outline"
           tone="accent"
           title={entitlement.name}
-          subtitle={joinDetails(formatCoveredCategories(entitlement), formatValidity(entitlement))}
+          subtitle={joinDetails(
+            formatCoveredCategories(entitlement),
+            toNonBreaking(formatValidity(entitlement)),
+          )}
           onPress={onPress}
         />
       }

@@ -1,3 +1,5 @@
+import { toNonBreaking } from '../text';
+
 // The gateway and card-validator spell some brands differently, so those have two keys.
 const BRAND_NAMES = {
   visa: 'Visa',
@@ -18,7 +20,7 @@ export function getCardBrandName(brand) {
 
 /** "Visa ···· 4242" */
 export function formatCardLabel({ brand, last4 }) {
-  return `${getCardBrandName(brand)} ···· ${last4}`;
+  return toNonBreaking(`${getCardBrandName(brand)} ···· ${last4}`);
 }
 
 /** "Expires 08/29" or "Expired 08/25" */

@@ -1,5 +1,5 @@
 import { formatDay } from '../dateTime';
-import { getFirstName } from '../text';
+import { getFirstName, toNonBreaking } from '../text';
 
 /** The API allows a booker without a name. */
 export function getBookerLabel({ bookerName }) {
@@ -8,7 +8,7 @@ export function getBookerLabel({ bookerName }) {
 
 /** Says what became of a `link` that is no longer awaiting, and names the `route` to offer next. */
 export function describeClosedLink({ status, session, bookingId }) {
-  const subject = `${session.title} on ${formatDay(session.startsAt)}`;
+  const subject = `${session.title} on ${toNonBreaking(formatDay(session.startsAt))}`;
 
   if (status === 'paid') {
     return {
