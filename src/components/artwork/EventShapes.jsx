@@ -1,11 +1,11 @@
 import { Circle, G, Path } from 'react-native-svg';
 
-/** A star in spotlights. */
+/** A star in spotlights, which reach the edge of a card of any height. */
 export function EventShapes() {
   return (
     <G>
       <G fill="#FFFFFF" opacity=".06">
-        <Path d="M335 128 210-10h70zM335 128 370-10h70zM335 128 170 270h90zM335 128l30 142h80z" />
+        <Path d="M335 128-165-424h280zM335 128 475-424h280zM335 128-325 696h360zM335 128l120 568h320z" />
       </G>
       <Path
         d="m335 86 13 27 29 4-21 21 5 29-26-14-26 14 5-29-21-21 29-4z"

@@ -24,7 +24,7 @@ export function CreditMeter({ creditsLeft, creditsTotal }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  meter: { flexDirection: 'row', gap: 5, marginBottom: spacing.xxs },
+  meter: { flexDirection: 'row', gap: 5, marginVertical: spacing.xxs },
   segment: { flex: 1, borderRadius: radius.chip, backgroundColor: colors.onBrandTrack },
   fill: { height: 9, borderRadius: radius.chip, backgroundColor: colors.accent },
 }));
