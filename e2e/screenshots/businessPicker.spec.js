@@ -31,16 +31,19 @@ test('an active business with long names', async ({ page, backend }) => {
   await captureState(page, 'picker-long-names', 'Next 7 days');
 });
 
-test('search', async ({ page, backend, business }) => {
+test('search', async ({ page, backend }) => {
   await signIn(page, await backend.createUser());
   await captureState(page, 'picker-empty', 'No places yet');
 
+  for (const name of ['Minster Yoga', 'Ouse Rowing Club', 'The Shambles Bathhouse and Day Spa']) {
+    await backend.createBusiness({ name, town: 'York' });
+  }
   const resumeRequests = await stallRequests(page, 'GET /businesses');
-  await searchBusinesses(page, business.town);
+  await searchBusinesses(page, 'York');
   await captureLoadingState(page, 'picker-loading');
 
   await resumeRequests();
-  await page.getByText(business.name).first().waitFor();
+  await page.getByText('Minster Yoga').first().waitFor();
   await captureState(page, 'picker-search', 'Your places');
 
   await searchBusinesses(page, 'Atlantis');
