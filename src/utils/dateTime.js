@@ -71,6 +71,13 @@ export function formatInlineDayTime(timestamp, now) {
   return `${day}, ${formatZonedTime(timestamp)}`;
 }
 
+/** For after "until" or "by": "17:00 today", and otherwise as `formatInlineDayTime`. */
+export function formatDeadline(timestamp, now) {
+  return findRelativeDayName(timestamp, now) === 'Today'
+    ? `${formatZonedTime(timestamp)} today`
+    : formatInlineDayTime(timestamp, now);
+}
+
 /** "12 Jan" */
 export function formatDayMonth(timestamp) {
   return format(toZonedDate(timestamp), 'd MMM');

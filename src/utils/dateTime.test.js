@@ -3,6 +3,7 @@ import { formatISO } from 'date-fns/formatISO';
 import {
   formatDay,
   formatDayMonth,
+  formatDeadline,
   formatFullDate,
   formatInlineDayTime,
   formatMonth,
@@ -68,6 +69,18 @@ describe('formatInlineDayTime', () => {
     expect(formatInlineDayTime('2027-01-18T09:41:00+05:15', now)).toBe(
       'Mon 18 Jan, 09:41 GMT+5:15',
     );
+  });
+});
+
+describe('formatDeadline', () => {
+  const now = Date.parse('2027-01-14T09:00:00+05:15');
+
+  it('puts the time first on the same day', () => {
+    expect(formatDeadline('2027-01-14T17:00:00+05:15', now)).toBe('17:00 GMT+5:15 today');
+  });
+
+  it('puts the day first on a later day', () => {
+    expect(formatDeadline('2027-01-15T17:00:00+05:15', now)).toBe('tomorrow, 17:00 GMT+5:15');
   });
 });
 

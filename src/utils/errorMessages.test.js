@@ -31,7 +31,7 @@ describe('describeError', () => {
   it('hides the technical message of an unknown error', () => {
     expect(describeError(new TypeError('booking is undefined'))).toEqual({
       title: 'Something went wrong',
-      message: 'Try again in a moment.',
+      message: 'The problem is on our side. Try again in a moment.',
     });
   });
 });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getCheckoutParams } from '../../utils/checkout/checkoutParams';
 import { useOpenSchedule } from '../../hooks/schedule/useOpenSchedule';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { findUnpaidCaller, isBookingUpcoming } from '../../utils/bookings/bookingRules';
-import { formatInlineDayTime } from '../../utils/dateTime';
+import { getCheckoutParams } from '../../utils/checkout/checkoutParams';
+import { formatDeadline } from '../../utils/dateTime';
 import { Button } from '../Button';
 import { ScreenFooter } from '../ScreenFooter';
 
@@ -32,7 +32,7 @@ export function BookingDetailFooter({ booking, now }) {
   }
   if (unpaidCaller) {
     const token = unpaidCaller.paymentUrl.split('/').at(-1);
-    const deadline = formatInlineDayTime(unpaidCaller.paymentDueAt, now);
+    const deadline = formatDeadline(unpaidCaller.paymentDueAt, now);
     return (
       <ScreenFooter caption={isOnline ? `Held for you until ${deadline}` : OFFLINE_CAPTION}>
         <Button

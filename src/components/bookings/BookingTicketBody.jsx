@@ -1,7 +1,7 @@
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
 import { isBookingUpcoming } from '../../utils/bookings/bookingRules';
 import { describeCancellationReason, formatCheckinCode } from '../../utils/bookings/bookingText';
-import { formatDayTime, formatInlineDayTime } from '../../utils/dateTime';
+import { formatDayTime, formatDeadline } from '../../utils/dateTime';
 import { joinDetails, pluralize } from '../../utils/text';
 import { SuccessCheck } from '../SuccessCheck';
 import { Tag } from '../Tag';
@@ -21,7 +21,7 @@ export function BookingTicketBody({ booking, now }) {
           icon="timer-outline"
           tone="accent"
           title="Finish checkout to get your code"
-          message={`Held for you until ${formatInlineDayTime(booking.holdExpiresAt, now)}.`}
+          message={`Held for you until ${formatDeadline(booking.holdExpiresAt, now)}.`}
         />
       );
     case 'checked_in':

@@ -2,7 +2,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useServerTime } from '../../hooks/useServerTime';
 import { isBeforeCancelCutoff } from '../../utils/bookings/bookingRules';
-import { formatDayTime } from '../../utils/dateTime';
+import { formatDeadline } from '../../utils/dateTime';
 import { ScreenFooter } from '../ScreenFooter';
 
 import { PayButton } from './PayButton';
@@ -12,8 +12,17 @@ function describeTerms(booking, now) {
     return 'One payment. Nothing renews.';
   }
   return isBeforeCancelCutoff(booking, now)
-    ? `Free to cancel until ${formatDayTime(booking.cancelCutoffAt)}`
+    ? `Free to cancel until ${formatDeadline(booking.cancelCutoffAt, now)}`
     : 'Free cancellation has ended, so there’s no refund';
+}
+
+function findDisabledReason({ cardPayment, cardChoice }, isOnline) {
+  if (!isOnline) {
+    return 'Paying needs a connection';
+  }
+  return cardPayment && !cardChoice.hasGateway
+    ? 'Only a pack, pass, voucher or credit can pay here'
+    : null;
 }
 
 export function CheckoutFooter({ checkout }) {
@@ -24,7 +33,7 @@ export function CheckoutFooter({ checkout }) {
   const confirmLabel = booking ? 'Confirm booking' : 'Confirm purchase';
 
   return (
-    <ScreenFooter caption={isOnline ? describeTerms(booking, now) : 'Paying needs a connection'}>
+    <ScreenFooter caption={findDisabledReason(checkout, isOnline) ?? describeTerms(booking, now)}>
       <PayButton
         label={cardPayment ? `Pay ${formatMoney(cardPayment.amount)}` : confirmLabel}
         icon={cardPayment ? 'lock-outline' : 'check'}

@@ -13,12 +13,17 @@ const ICONS_BY_KIND = {
   charge_request: 'shopping-outline',
 };
 
+/** The pack or pass that an order used, if any. A total above zero was paid on top of it. */
+function describeCoverage({ lines, total }) {
+  const name = lines.find((line) => line.coverage)?.coverage.name;
+  return name && total.amount > 0 ? `Part from ${name}` : name;
+}
+
 /** A paid or refunded `order`. It opens the receipt. */
 export function OrderRow({ order }) {
   const navigation = useNavigation();
   const { formatMoney } = useMoneyFormat();
   const hasRefund = order.status === 'refunded' || order.refunds.length > 0;
-  const coverageName = order.lines.find((line) => line.coverage)?.coverage.name;
 
   return (
     <ListRow
@@ -27,7 +32,7 @@ export function OrderRow({ order }) {
       title={order.title}
       subtitle={joinDetails(
         formatDayMonth(order.paidAt),
-        hasRefund ? describeReceiptStatus(order).label : coverageName,
+        hasRefund ? describeReceiptStatus(order).label : describeCoverage(order),
       )}
       trailing={<Price value={formatMoney(order.total)} />}
       onPress={() => navigation.navigate('Receipt', { orderId: order.id })}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useServerTime } from '../../hooks/useServerTime';
-import { formatDay, formatInlineDayTime, formatTimeRange } from '../../utils/dateTime';
+import { formatDay, formatDeadline, formatTimeRange } from '../../utils/dateTime';
 import { getBookerLabel } from '../../utils/paymentLinks/paymentLinkText';
 import { isPrivateHire } from '../../utils/schedule/sessionState';
 import { joinDetails } from '../../utils/text';
@@ -39,7 +39,7 @@ export function PaymentInvitation({ link }) {
         />
         <ListRow
           icon="timer-sand"
-          title={`Pay by ${formatInlineDayTime(paymentDueAt, now)}`}
+          title={`Pay by ${formatDeadline(paymentDueAt, now)}`}
           subtitle={
             isPrivateHire(session)
               ? `${getBookerLabel(link)} has covered your share for now`

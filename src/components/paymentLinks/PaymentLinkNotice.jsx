@@ -1,6 +1,6 @@
 import { useSharePaymentLink } from '../../hooks/paymentLinks/useSharePaymentLink';
 import { useServerTime } from '../../hooks/useServerTime';
-import { formatInlineDayTime } from '../../utils/dateTime';
+import { formatDeadline } from '../../utils/dateTime';
 import { getFirstName } from '../../utils/text';
 import { Notice } from '../Notice';
 
@@ -8,7 +8,7 @@ import { Notice } from '../Notice';
 export function PaymentLinkNotice({ participant, session }) {
   const now = useServerTime();
   const sharePaymentLink = useSharePaymentLink();
-  const deadline = formatInlineDayTime(participant.paymentDueAt, now);
+  const deadline = formatDeadline(participant.paymentDueAt, now);
 
   return (
     <Notice

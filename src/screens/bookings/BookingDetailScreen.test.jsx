@@ -97,7 +97,7 @@ describe('the party', () => {
   it('shows who has yet to pay, and the deadline', async () => {
     await renderBookingDetail({ booking });
 
-    expect(screen.getByText('Jo to pay by today, 17:00')).toBeOnTheScreen();
+    expect(screen.getByText('Jo to pay by 17:00 today')).toBeOnTheScreen();
   });
 
   it('shares the payment link of an unpaid companion', async () => {

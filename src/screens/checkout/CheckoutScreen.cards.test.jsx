@@ -47,6 +47,7 @@ describe('saved cards', () => {
 
     expect(await screen.findByText('Card payments aren’t available')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pay £15.00' })).toBeDisabled();
+    expect(screen.getByText('Only a pack, pass, voucher or credit can pay here')).toBeOnTheScreen();
   });
 });
 

@@ -24,7 +24,7 @@ describe('content', () => {
   it('shows the cancellation cutoff', async () => {
     await renderSessionDetail();
 
-    expect(await screen.findByText(/^Until today, 16:00.*, 2 hours before$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Until 16:00.* today, 2 hours before$/)).toBeOnTheScreen();
   });
 
   it('lists only the waivers that the session requires', async () => {

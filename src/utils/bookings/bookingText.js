@@ -1,4 +1,4 @@
-import { formatDayTime, formatInlineDayTime, formatZonedTime } from '../dateTime';
+import { formatDayTime, formatDeadline, formatInlineDayTime, formatZonedTime } from '../dateTime';
 import { describeError } from '../errorMessages';
 
 import {
@@ -43,7 +43,7 @@ export function describeChangeTerms(booking, now) {
   if (!hasReceipt(booking)) {
     return 'You can leave until the start';
   }
-  const cutoff = formatInlineDayTime(booking.cancelCutoffAt, now);
+  const cutoff = formatDeadline(booking.cancelCutoffAt, now);
   if (!isBeforeCancelCutoff(booking, now)) {
     return `Free changes ended ${cutoff}`;
   }

@@ -1,4 +1,4 @@
-import { formatInlineDayTime } from '../dateTime';
+import { formatDeadline } from '../dateTime';
 import { getFirstName } from '../text';
 
 // The API allows a booker without a name, and erases the name of a deleted account.
@@ -37,7 +37,7 @@ export function describeParty(participants, now) {
     active.length === 1 && active[0].isCaller ? 'Just you' : formatParticipantNames(active);
 
   if (awaiting.length > 0) {
-    const deadline = formatInlineDayTime(awaiting[0].paymentDueAt, now);
+    const deadline = formatDeadline(awaiting[0].paymentDueAt, now);
     const isOnlyCallerAwaiting = awaiting.every(({ isCaller }) => isCaller);
     const subject = isOnlyCallerAwaiting ? 'Pay' : `${formatParticipantNames(awaiting)} to pay`;
     return { title, subtitle: `${subject} by ${deadline}`, tone: 'info' };
@@ -55,7 +55,7 @@ export function describeParty(participants, now) {
 /** @returns {{label: string, tone: string, detail: string}} One participant's payment. */
 export function describeParticipantPayment(participant, booker, now) {
   if (participant.paymentStatus === 'awaiting') {
-    const deadline = formatInlineDayTime(participant.paymentDueAt, now);
+    const deadline = formatDeadline(participant.paymentDueAt, now);
     return { label: 'To pay', tone: 'info', detail: `By ${deadline}` };
   }
   if (participant.paymentStatus === 'expired') {

@@ -38,7 +38,7 @@ describe('describeParty', () => {
       Date.parse(NOW),
     );
 
-    expect(subtitle).toMatch(/^Pay by today, 17:00/);
+    expect(subtitle).toMatch(/^Pay by 17:00.* today$/);
   });
 
   it('leaves an expired companion out of the title', () => {

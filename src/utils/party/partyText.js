@@ -1,5 +1,5 @@
 import { formatParticipantNames } from '../bookings/participants';
-import { formatInlineDayTime } from '../dateTime';
+import { formatDeadline } from '../dateTime';
 import { isPrivateHire } from '../schedule/sessionState';
 import { getFirstName } from '../text';
 
@@ -39,7 +39,7 @@ export function describeCompanionPayment(session, { name, paysOwn }, now) {
     return null;
   }
   const linkSentence = `We’ll email ${name ? getFirstName(name) : 'them'} a payment link`;
-  const deadline = formatInlineDayTime(estimatePaymentDueAt(session, now), now);
+  const deadline = formatDeadline(estimatePaymentDueAt(session, now), now);
   return isPrivateHire(session)
     ? `${linkSentence}. You pay their share now, and get it back if they pay by ${deadline}.`
     : `${linkSentence} and keep the place until ${deadline}.`;

@@ -1,7 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import { subHours } from 'date-fns/subHours';
 
-import { formatInlineDayTime, toZonedDate } from '../dateTime';
+import { formatDeadline, toZonedDate } from '../dateTime';
 import { formatTimeSpan } from '../duration';
 import { getMaxPartySize } from '../party/partyRules';
 import { joinDetails, pluralize } from '../text';
@@ -65,7 +65,7 @@ export function describeCancellationTerms({ startsAt, cancelCutoffHours }, now) 
       tone: 'warning',
     };
   }
-  const deadline = `${formatInlineDayTime(formatISO(cutoffAt), now)}, ${leadTime}`;
+  const deadline = `${formatDeadline(formatISO(cutoffAt), now)}, ${leadTime}`;
   return {
     title: 'Free to cancel',
     subtitle: `Until ${cancelCutoffHours === 0 ? 'it starts' : deadline}`,
