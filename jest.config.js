@@ -1,3 +1,6 @@
+// The phone is in the factories' time zone. In any other, screens add the zone's name to each time.
+process.env.TZ = 'Europe/London';
+
 const TRANSFORMED_PACKAGES = [
   '@expo',
   '@gorhom',
