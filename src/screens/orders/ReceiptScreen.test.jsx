@@ -65,7 +65,7 @@ Maya Okafor (Member rate): £15.00
 Total: £15.00 (Paid)
 
 Paid with
-Visa ···· 4242: £15.00
+Visa\u00A0····\u00A04242: £15.00
 
 Receipt no.: 001042
 Date: 14 Jan 2027, 09:00`);
