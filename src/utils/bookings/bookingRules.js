@@ -21,9 +21,15 @@ export function findUnpaidCaller({ status, isBooker, participants }) {
   );
 }
 
+/** A check-in precedes its window only if staff have since postponed the session. */
+function isCheckinOutdated({ status, checkedInAt, checkinOpensAt }) {
+  return status === 'checked_in' && isBefore(checkedInAt, checkinOpensAt);
+}
+
 /** Whether the booker can cancel, or a companion can leave. */
-export function canCancelBooking({ status, session }, now) {
-  return status === 'confirmed' && isBefore(now, session.startsAt);
+export function canCancelBooking(booking, now) {
+  const isUnused = booking.status === 'confirmed' || isCheckinOutdated(booking);
+  return isUnused && isBefore(now, booking.session.startsAt);
 }
 
 export function isBeforeCancelCutoff({ cancelCutoffAt }, now) {

@@ -22,9 +22,15 @@ describe('canCancelBooking', () => {
   });
 
   it('is false after check-in', () => {
-    expect(canCancelBooking(createBooking({ status: 'checked_in' }), '2027-01-14T17:45:00Z')).toBe(
-      false,
-    );
+    const booking = createBooking({ status: 'checked_in', checkedInAt: '2027-01-14T17:30:00Z' });
+
+    expect(canCancelBooking(booking, '2027-01-14T17:45:00Z')).toBe(false);
+  });
+
+  it('is true when the session was postponed after check-in', () => {
+    const booking = createBooking({ status: 'checked_in', checkedInAt: '2027-01-14T11:50:00Z' });
+
+    expect(canCancelBooking(booking, '2027-01-14T12:00:00Z')).toBe(true);
   });
 });
 

@@ -43,10 +43,10 @@ export function describeChangeTerms(booking, now) {
   if (!hasReceipt(booking)) {
     return 'You can leave until the start';
   }
-  const cutoff = formatDeadline(booking.cancelCutoffAt, now);
   if (!isBeforeCancelCutoff(booking, now)) {
-    return `Free changes ended ${cutoff}`;
+    return `Free changes ended ${formatInlineDayTime(booking.cancelCutoffAt, now)}`;
   }
+  const cutoff = formatDeadline(booking.cancelCutoffAt, now);
   return `Free to ${booking.isBooker ? 'move or cancel' : 'leave'} until ${cutoff}`;
 }
 
