@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 
 import { useApiScopes } from './useApiScopes';
 
@@ -34,6 +34,11 @@ export function useBusinessPagedQuery(options) {
   return useInfiniteQuery(
     buildQueryOptions(useApiScopes().business, { ...PAGING_OPTIONS, ...options }),
   );
+}
+
+/** @param {ApiQueryOptions} options Loads a query that is not cached, without subscribing to it. */
+export function useBusinessPrefetch(options) {
+  usePrefetchQuery(buildQueryOptions(useApiScopes().business, options));
 }
 
 /** The `select` option that unwraps a list response. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useDaySessions } from '../../hooks/schedule/useSessions';
+import { useDayPrefetch, useDaySessions } from '../../hooks/schedule/useSessions';
 import { useActiveBusiness } from '../../hooks/useActiveBusiness';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -26,6 +26,8 @@ export function ScheduleList({ filter, pendingSessionId, onOpen, onBook }) {
   const isOnline = useIsOnline();
   const now = useServerTime();
   const query = useDaySessions(filter.date);
+  const nextSessionDate = filter.sessionDates?.find((date) => date > filter.date);
+  useDayPrefetch(nextSessionDate ?? filter.date);
   const sessions = query.data ?? [];
   const items = buildScheduleItems(sessions, { category: filter.category, now });
   const zoneName = items.length > 0 ? formatZoneName(sessions.at(-1).startsAt) : null;

@@ -1,9 +1,17 @@
 import { getSession, listScheduleDays, listSessions } from '../../api/sessions';
 import { useBusinessCache } from '../useApiCache';
-import { selectItems, useBusinessQuery } from '../useApiQuery';
+import { selectItems, useBusinessPrefetch, useBusinessQuery } from '../useApiQuery';
 
 function getDayQueryKey(date) {
   return ['sessions', 'day', date];
+}
+
+function buildDayQuery(date) {
+  return {
+    queryKey: getDayQueryKey(date),
+    request: (http) => listSessions(http, date),
+    persistence: 'recent',
+  };
 }
 
 /** The days that have a session still to start, each with its categories. */
@@ -18,12 +26,11 @@ export function useScheduleDays() {
 
 /** Every category's sessions on `date`, so that changing the filter needs no request. */
 export function useDaySessions(date) {
-  return useBusinessQuery({
-    queryKey: getDayQueryKey(date),
-    request: (http) => listSessions(http, date),
-    persistence: 'recent',
-    select: selectItems,
-  });
+  return useBusinessQuery({ ...buildDayQuery(date), select: selectItems });
+}
+
+export function useDayPrefetch(date) {
+  useBusinessPrefetch(buildDayQuery(date));
 }
 
 /** Given the session's `date`, the query starts from that day's cached schedule. */

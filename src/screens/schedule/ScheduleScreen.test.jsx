@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createBooking,
@@ -180,4 +180,16 @@ describe('states', () => {
 
     expect(await screen.findByRole('heading', { name: 'Vinyasa Flow' })).toBeOnTheScreen();
   });
+});
+
+it('loads the next day that has sessions before it is selected', async () => {
+  const { server } = await renderSchedule({
+    scheduleDays: [createScheduleDay(), createScheduleDay({ date: '2027-01-16' })],
+  });
+
+  await waitFor(() =>
+    expect(server.getRequests('GET /sessions').map(({ query }) => query.date)).toContain(
+      '2027-01-16',
+    ),
+  );
 });
