@@ -25,3 +25,13 @@ it('opens the receipt of an order', async () => {
 
   expect(await screen.findByText('001042')).toBeOnTheScreen();
 });
+
+it('does not attribute the paid total of an order to its pack', async () => {
+  const [paidLine] = createOrder().lines;
+  const coveredLine = { ...paidLine, coverage: { type: 'pack', name: '10-class pack' } };
+  const order = createOrder({ lines: [coveredLine, paidLine] });
+
+  await renderApp({ route: { name: 'Orders' }, routes: { 'GET /orders': { items: [order] } } });
+
+  expect(await screen.findByText('14 Jan · Part from 10-class pack')).toBeOnTheScreen();
+});
