@@ -166,5 +166,5 @@ test('moving a booking', async ({ page, business, customer }) => {
 
   await page.getByRole('radio', { name: '07:30' }).click();
   await page.getByRole('button', { name: 'Move to' }).click();
-  await captureState(page, 'move-done', 'Your code stays the same.');
+  await captureState(page, 'move-done', 'Booking moved');
 });

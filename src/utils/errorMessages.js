@@ -92,7 +92,7 @@ const DESCRIPTIONS_BY_CODE = {
 
 const UNKNOWN_ERROR_DESCRIPTION = {
   title: 'Something went wrong',
-  message: 'The problem is on our side. Try again in a moment.',
+  message: 'That’s on our side. Please try again.',
 };
 
 /**

@@ -31,7 +31,7 @@ describe('describeError', () => {
   it('hides the technical message of an unknown error', () => {
     expect(describeError(new TypeError('booking is undefined'))).toEqual({
       title: 'Something went wrong',
-      message: 'The problem is on our side. Try again in a moment.',
+      message: 'That’s on our side. Please try again.',
     });
   });
 });

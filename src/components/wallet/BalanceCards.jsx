@@ -37,5 +37,12 @@ export function BalanceCards({ wallet }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s },
-  card: { flexGrow: 1, flexShrink: 1, minWidth: '40%', gap: spacing.xxs, padding: spacing.l },
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '46%',
+    gap: spacing.xxs,
+    paddingVertical: spacing.l,
+    paddingHorizontal: spacing.m,
+  },
 });

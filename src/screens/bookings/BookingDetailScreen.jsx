@@ -19,6 +19,7 @@ import {
   hasUsableCode,
   isBookingUpcoming,
 } from '../../utils/bookings/bookingRules';
+import { formatInlineDayTime } from '../../utils/dateTime';
 
 /** A booking's ticket and everything that the user can do with it. */
 export function BookingDetailScreen({ route }) {
@@ -55,7 +56,11 @@ export function BookingDetailScreen({ route }) {
         {() => (
           <>
             {wasRescheduled && isCodeUsable && (
-              <Notice tone="success" title="Booking moved" message="Your code stays the same." />
+              <Notice
+                tone="success"
+                title="Booking moved"
+                message={`It’s now ${formatInlineDayTime(booking.session.startsAt, now)}, with the same code.`}
+              />
             )}
             <BookingTicket booking={booking} now={now} />
             {booking.status === 'cancelled' && hasReceipt(booking) && (
