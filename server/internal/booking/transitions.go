@@ -80,11 +80,12 @@ func (b *Booking) FollowTimeChange(now time.Time) {
 	}
 }
 
-// SetSession sets Session and every field that is derived from it.
+// SetSession sets Session and every field that is derived from it. A companion who is no longer in the
+// party keeps the session that they were in.
 func (b *Booking) SetSession(session schedule.Session) {
 	b.Session, b.SessionID, b.StartsAt = session, session.ID, session.StartsAt
-	for index := range b.Participants {
-		b.Participants[index].SessionID = session.ID
+	for _, participant := range b.ListParticipants((*Participant).IsActive) {
+		participant.SessionID = session.ID
 	}
 	b.updatePaymentDeadline()
 }

@@ -14,11 +14,20 @@ import (
 
 // toBookings maps bookings as the scope's user, a participant of each, may see them.
 func (s *Server) toBookings(ctx context.Context, scope business.Scope, records []*booking.Booking) ([]api.Booking, error) {
-	waiverStatuses, err := waiver.LoadStatusIndex(s.DB.WithContext(ctx), listWaiverIDs(records), []uuid.UUID{scope.UserID})
+	db := s.DB.WithContext(ctx)
+	views := make([]*booking.Booking, len(records))
+	for index, record := range records {
+		view, err := booking.LoadView(db, scope.Business, record, record.FindUser(scope.UserID))
+		if err != nil {
+			return nil, err
+		}
+		views[index] = view
+	}
+	waiverStatuses, err := waiver.LoadStatusIndex(db, listWaiverIDs(views), []uuid.UUID{scope.UserID})
 	if err != nil {
 		return nil, err
 	}
-	return mapSlice(records, func(record *booking.Booking) api.Booking {
+	return mapSlice(views, func(record *booking.Booking) api.Booking {
 		caller := record.FindUser(scope.UserID)
 		result := toBookingOfParticipant(record, caller, scope.Business, waiverStatuses)
 		result.IsBooker = caller.IsBooker()

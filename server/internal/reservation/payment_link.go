@@ -64,7 +64,11 @@ func (s *Service) GetPaymentLink(ctx context.Context, token string) (PaymentLink
 		return candidate.PaymentToken != nil && *candidate.PaymentToken == token
 	})
 	owner, err := business.Get(s.DB.WithContext(ctx), record.BusinessID)
-	return PaymentLink{Business: owner, Booking: record, Companion: companion}, err
+	if err != nil {
+		return PaymentLink{}, err
+	}
+	view, err := booking.LoadView(s.DB.WithContext(ctx), owner, record, companion)
+	return PaymentLink{Business: owner, Booking: view, Companion: companion}, err
 }
 
 // AcceptPaymentLink links the invited user to the business and creates their pending order.

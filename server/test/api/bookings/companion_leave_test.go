@@ -137,3 +137,15 @@ func TestGuestsPreviewOmitsTheBookersPayment(t *testing.T) {
 
 	assert.Empty(t, previewCancellation(guest, booking.ID).Items)
 }
+
+func TestCompanionWhoLeftDoesNotSeeTheCheckin(t *testing.T) {
+	t.Parallel()
+	studio := startStudio(t)
+	party := bookParty(studio)
+	party.companion.LeaveBooking(party.booking.ID)
+	studio.Server.AdvanceClockTo(party.booking.CheckinOpensAt)
+
+	party.booker.Post("/checkin", JSON{"bookingId": party.booking.ID}).RequireStatus(http.StatusOK)
+
+	assert.Nil(t, party.companion.GetBooking(party.booking.ID).CheckedInAt)
+}

@@ -47,6 +47,29 @@ func TestRescheduleKeepsTheOrderAndTheCheckinCode(t *testing.T) {
 	assert.Equal(t, party.booking.CheckinCode, moved.CheckinCode)
 }
 
+func TestCompanionWhoLeftDoesNotSeeALaterReschedule(t *testing.T) {
+	t.Parallel()
+	studio := startStudio(t)
+	party := bookParty(studio)
+	party.companion.LeaveBooking(party.booking.ID)
+
+	rescheduleBooking(party.booker, party.booking.ID, studio.CreateSession(thursdayStart).ID)
+
+	assert.Equal(t, party.booking.Session, party.companion.GetBooking(party.booking.ID).Session)
+}
+
+func TestClosedPaymentLinkDoesNotShowALaterReschedule(t *testing.T) {
+	t.Parallel()
+	studio := startStudio(t)
+	party := bookParty(studio)
+	party.companion.LeaveBooking(party.booking.ID)
+
+	rescheduleBooking(party.booker, party.booking.ID, studio.CreateSession(thursdayStart).ID)
+
+	link := apitest.Get[api.PaymentLink](party.companion, apitest.GetPaymentLinkPath(party.invitation))
+	assert.Equal(t, party.booking.Session, link.Session)
+}
+
 func TestRescheduleClearsACheckinFromBeforeATimeChange(t *testing.T) {
 	t.Parallel()
 	studio := startStudio(t)
