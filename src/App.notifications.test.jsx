@@ -41,16 +41,27 @@ describe('banners', () => {
     expect(await screen.findByText(BANNER_TITLE)).toBeOnTheScreen();
   });
 
-  it('skips the confirmation that Booking confirmed already shows', async () => {
-    const confirmation = { ...NOTIFICATION, id: 'booked', type: 'confirmation', title: 'Booked' };
+  it.each([
+    ['BookingConfirmed', { bookingId: 'booking-1' }, 'View booking'],
+    ['PurchaseConfirmed', { orderId: 'order-1' }, 'View receipt'],
+    ['ChargeRequest', { chargeRequestId: 'charge-request-1' }, 'View receipt'],
+  ])('skips the confirmation that %s already shows', async (name, params, buttonName) => {
+    const confirmation = {
+      ...NOTIFICATION,
+      id: 'booked',
+      orderId: 'order-1',
+      type: 'confirmation',
+      title: 'Booked',
+    };
     const { server } = await renderApp({
-      route: { name: 'BookingConfirmed', params: { bookingId: 'booking-1' } },
+      route: { name, params },
       routes: {
         ...ROUTES,
+        'GET /charge-requests/:id': createChargeRequest({ status: 'approved', orderId: 'order-1' }),
         'GET /notifications': { items: [NOTIFICATION, confirmation], hasUnread: true },
       },
     });
-    await screen.findByText('You’re in');
+    await screen.findByRole('button', { name: buttonName });
 
     await server.sendLiveEvent({ type: 'notification', notificationId: confirmation.id });
     await server.sendLiveEvent({ type: 'notification', notificationId: NOTIFICATION.id });

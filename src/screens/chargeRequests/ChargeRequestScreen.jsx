@@ -5,6 +5,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { useChargeDecision } from '../../hooks/chargeRequests/useChargeDecision';
+import { useConfirmationBannerDismissal } from '../../hooks/notifications/useConfirmationBannerDismissal';
 import { useScrollToTopRef } from '../../hooks/useScrollToTopRef';
 import { useServerTime } from '../../hooks/useServerTime';
 import { getChargeStatus } from '../../utils/chargeRequests/chargeRequests';
@@ -14,6 +15,7 @@ export function ChargeRequestScreen({ route }) {
   const { chargeRequest, unloadedQuery, progress } = decision;
   const now = useServerTime();
   const scrollViewRef = useScrollToTopRef(progress.hasNotice);
+  useConfirmationBannerDismissal(chargeRequest?.orderId);
   const header = <TitleBar title="Charge request" />;
 
   if (unloadedQuery) {

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { TicketSkeleton } from '../../components/TicketSkeleton';
 import { EntitlementCard } from '../../components/wallet/EntitlementCard';
+import { useConfirmationBannerDismissal } from '../../hooks/notifications/useConfirmationBannerDismissal';
 import { useOrder } from '../../hooks/orders/useOrders';
 
 const VOUCHER_CONTENT = {
@@ -42,6 +43,7 @@ export function PurchaseConfirmedScreen({ navigation, route }) {
   const { orderId } = route.params;
   const orderQuery = useOrder(orderId);
   const { title, message, actionLabel, tabName } = getContent(orderQuery.data?.entitlement);
+  useConfirmationBannerDismissal(orderId);
 
   return (
     <Screen
