@@ -24,7 +24,7 @@ export const test = baseTest.extend({
     await provide(async (page) => {
       collectConsoleProblems(page, problems);
       if (shouldDismissBanners) {
-        await enableBannerDismissal(page);
+        await page.addInitScript('window.shouldDismissBanners = true');
       }
       return page;
     });
@@ -44,12 +44,3 @@ export const test = baseTest.extend({
     await Promise.all(contexts.map((context) => context.close()));
   },
 });
-
-// Runs in the page, so that no banner appears between a test's check and its click.
-function enableBannerDismissal(page) {
-  return page.addInitScript(() => {
-    const dismissBanner = () =>
-      document.querySelector('[aria-label="Dismiss notification"]')?.click();
-    new MutationObserver(dismissBanner).observe(document, { childList: true, subtree: true });
-  });
-}
