@@ -94,7 +94,8 @@ func (s *LockedSession) notifyUnpaidCompanion(
 	}
 	if s.IsPrivateHire() {
 		bookerOutcome = "They are still in your party, and you have covered their share."
-		companionNotice.Body = fmt.Sprintf("%s has covered your share of %s, so you are still in.", booker.GetDisplayName(), description)
+		companionNotice.Body = fmt.Sprintf("%s has covered your share of %s, so you are still in.",
+			booker.GetDisplayName(), description)
 		companionNotice.Mention = booker.ToMention()
 	}
 

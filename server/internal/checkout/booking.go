@@ -41,7 +41,9 @@ func loadBookingPurchase(
 }
 
 // refundAdvance gives the booker of a private hire back the share that a companion has now paid.
-func refundAdvance(tx *gorm.DB, seller business.Business, advanceOrderID uuid.UUID, companion *booking.Participant, now time.Time) error {
+func refundAdvance(
+	tx *gorm.DB, seller business.Business, advanceOrderID uuid.UUID, companion *booking.Participant, now time.Time,
+) error {
 	refunds, err := order.RefundLine(tx, advanceOrderID, companion.ID, now)
 	if err != nil || len(refunds) == 0 {
 		return err

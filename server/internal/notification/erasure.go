@@ -11,7 +11,8 @@ import (
 // their undelivered push messages and emails. It also removes their name from other users' inboxes.
 func EraseUser(tx *gorm.DB, userID uuid.UUID) error {
 	// Two users who mention each other would otherwise deadlock when both are deleted at once.
-	err := tx.Exec("SELECT FROM notifications WHERE user_id = ? OR mentioned_user_id = ? ORDER BY id FOR UPDATE", userID, userID).Error
+	err := tx.Exec("SELECT FROM notifications WHERE user_id = ? OR mentioned_user_id = ? ORDER BY id FOR UPDATE",
+		userID, userID).Error
 	if err != nil {
 		return err
 	}
