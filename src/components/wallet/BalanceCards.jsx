@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '46%',
+    minWidth: '43%',
     gap: spacing.xxs,
     paddingVertical: spacing.l,
     paddingHorizontal: spacing.m,
